@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(feel: 'tick' | 'success' | 'warning'): void;
+}

@@ -1,0 +1,5 @@
+export type RadioState = 'on' | 'off' | 'denied' | 'locationOff' | 'unsupported';
+
+export interface Radio {
+  state(): Promise<RadioState>;
+}
