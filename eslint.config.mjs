@@ -1,14 +1,23 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import ts from 'typescript-eslint';
-
-const tests = ['**/*.test.ts', 'e2e/**', 'playwright.config.ts'];
+import { tests } from './eslint/files.mjs';
+import { layers } from './eslint/layers.mjs';
+import { libraries } from './eslint/libraries.mjs';
+import { literals } from './eslint/literals.mjs';
+import { runtime } from './eslint/runtime.mjs';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/build', 'test-results', 'playwright-report']),
+  globalIgnores([
+    '**/dist',
+    '**/build',
+    '**/Pods',
+    '**/vendor',
+    'test-results',
+    'playwright-report',
+  ]),
   js.configs.recommended,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
@@ -29,5 +38,8 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'error',
     },
   },
-  { files: ['apps/mobile/src/**/*.tsx'], ...i18next.configs['flat/recommended'] }
+  layers,
+  libraries,
+  runtime,
+  literals
 );
