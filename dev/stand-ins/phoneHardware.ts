@@ -48,6 +48,7 @@ export class PhoneHardware {
   readonly foreground = new Foreground();
   readonly changes = new Listeners();
   readonly settingsOpened = new Listeners();
+  hasCamera = true;
   private install: number;
   private running?: Launch;
 

@@ -30,3 +30,12 @@ export function absolutePath(
   if (names.includes('..')) throw new Error(`${path} is outside the app's folder`);
   return [fs.DocumentDirectoryPath, APP_FOLDER, ...names].join('/');
 }
+
+export function fileUri(path: string): string {
+  return `file://${encodeURI(path)}`;
+}
+
+/** Libraries answer with a plain path on one phone and a `file://` address on the other. */
+export function plainPath(pathOrUri: string): string {
+  return pathOrUri.replace(/^file:\/\/(.*)/, (_, path: string) => decodeURIComponent(path));
+}

@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import { absolutePath, type FileSystemLibrary } from './appFolder';
+import { absolutePath, fileUri, type FileSystemLibrary } from './appFolder';
 import {
   hasRoom,
   noticingFullDisk,
@@ -31,6 +31,6 @@ export function createFiles(fs: FileSystemLibrary): Files {
     copy: (from, to) => replaceFile(fs, 'copyFile', at(from), at(to)),
     remove: (path) => removePath(fs, at(path)),
     hasRoom: (bytes) => hasRoom(fs, bytes),
-    uri: (path) => `file://${encodeURI(at(path))}`,
+    uri: (path) => fileUri(at(path)),
   };
 }
