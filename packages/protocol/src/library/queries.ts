@@ -55,3 +55,7 @@ export function isSceneNameTaken(library: Scenes, name: string, ownId?: string):
 export function mediaOf(holder: { image: string | null; sound: string | null }): string[] {
   return [holder.image, holder.sound].filter((hash) => hash !== null);
 }
+
+export function isEmptyLibrary(library: Library): boolean {
+  return liveScenes(library).length === 0 && liveCards(library).length === 0;
+}

@@ -1,4 +1,3 @@
-import type { Cancel } from '../clock';
 import type { SessionFrame, SessionFrameOf } from './sessionFrames';
 
 export class LinkClosedError extends Error {}
@@ -23,8 +22,8 @@ export interface Session {
     ...answers: T[]
   ): Promise<SessionFrameOf<T>>;
   /** Gets every frame that answers no request. Frames wait here until there is a listener. */
-  onFrame(listener: (frame: SessionFrame) => void): Cancel;
+  onFrame(listener: (frame: SessionFrame) => void): void;
   /** Called once, and at once if the link has already ended. */
-  onClose(listener: (cause: unknown) => void): Cancel;
+  onClose(listener: (cause: unknown) => void): void;
   close(cause?: unknown): void;
 }
