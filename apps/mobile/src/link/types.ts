@@ -1,4 +1,4 @@
-import type { Session } from '@cardlark/protocol';
+import type { Caregiver, Session } from '@cardlark/protocol';
 import type { RadioState } from '../platform/radio';
 
 export type ConnectionState = 'away' | 'inRange' | 'connecting' | 'connected';
@@ -27,13 +27,6 @@ export interface LinkHost {
   onSession(childId: string, session: Session): void;
 }
 
-export interface PairingRequest {
-  /** Four ASCII digits. */
-  readonly code: string;
-  /** Known when the code came from a QR code. */
-  readonly dev?: string;
-}
-
 export type PairingFailure =
   'notFound' | 'expired' | 'version' | 'bluetooth' | 'dropped' | 'cancelled';
 
@@ -48,17 +41,5 @@ export interface FoundDevice {
   readonly dev: string;
   readonly name: string;
   /** Stores the new keys, awaits `adopt` so that the host knows the child, then hands it the session. */
-  join(caregiver: { deviceId: string; name: string }, adopt: () => Promise<void>): Promise<void>;
-}
-
-export interface Links {
-  /** Call when the answer of `LinkHost.children` has changed. */
-  refresh(): void;
-  /** Asks for the permission if the system still allows that, and resolves with the new state. */
-  requestBluetooth(): Promise<BluetoothState>;
-  /** Rejects with `PairingError`. Aborting also drops a found device that has not been joined. */
-  findDevice(request: PairingRequest, signal: AbortSignal): Promise<FoundDevice>;
-  /** For a child that the host no longer lists: sends `unpair` if connected and removes its keys. */
-  forget(childId: string): Promise<void>;
-  stop(): void;
+  join(caregiver: Caregiver, adopt?: () => Promise<unknown>): Promise<void>;
 }
