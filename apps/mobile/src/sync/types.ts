@@ -1,6 +1,10 @@
-import type { CardSize, Library, MediaKind, Subject, Tap } from '@cardlark/protocol';
+import type { CardSize, Library, MediaKind, PairingRequest, Tap } from '@cardlark/protocol';
 import type { StoreApi } from 'zustand/vanilla';
-import type { BluetoothState, LinkStatus, PairingRequest } from '../link/types';
+import type { BluetoothState, LinkStatus } from '../link/types';
+import type { Draft } from '../storage/drafts';
+import type { Notice } from '../storage/notices';
+
+export type { Draft, Notice };
 
 export type ReadStore<State> = Omit<StoreApi<State>, 'setState'>;
 
@@ -86,14 +90,6 @@ export interface ChildState extends LinkStatus {
   readonly deviceFull: boolean;
 }
 
-export interface Notice {
-  readonly id: string;
-  readonly reason: 'conflict' | 'mediaNeeded';
-  readonly subject: Subject;
-  /** The card's label or the scene's name as it now stands; null for the other subjects. */
-  readonly name: string | null;
-}
-
 export interface CardEdits {
   rename(cardId: string, label: string): void;
   /** Takes the file at a scratch path as the card's new picture or sound. */
@@ -120,17 +116,6 @@ export interface SceneEdits {
   removeCard(sceneId: string, cardId: string): Undo;
   /** `to` is an index among the scene's cards that are shown. */
   moveCard(sceneId: string, cardId: string, to: number): void;
-}
-
-/** The card that the wizard is making. Each child has one at most, and it survives a restart. */
-export interface Draft {
-  readonly step: 'photo' | 'crop' | 'record' | 'done';
-  /** The scratch path of the photo before cropping. */
-  readonly photo: string | null;
-  readonly image: string | null;
-  readonly sound: string | null;
-  readonly label: string;
-  readonly sceneIds: readonly string[];
 }
 
 export interface DraftEdits {

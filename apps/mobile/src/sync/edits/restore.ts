@@ -1,0 +1,59 @@
+import {
+  isEmptyLibrary,
+  liveCards,
+  liveScenes,
+  mediaOf,
+  type Library,
+  type Op,
+} from '@cardlark/protocol';
+import type { ChildParts } from '../childParts';
+import type { RestoreReport } from '../types';
+import { queue } from './common';
+import { EditError } from './editError';
+import { additions, newCard, newScene } from './newRecords';
+
+/** Copies the files first, then queues the whole library in one transaction. */
+export async function restoreLibrary(from: ChildParts, to: ChildParts): Promise<RestoreReport> {
+  const { library } = from.ledger;
+  checkEmpty(to);
+  return to.media.copyFrom(from.media, liveCards(library).flatMap(mediaOf), () => {
+    checkEmpty(to);
+    const { ops, report } = copyOf(library, to);
+    queue(to, ops);
+    return report;
+  });
+}
+
+function checkEmpty({ ledger }: ChildParts): void {
+  if (!ledger.mark.hasRecords || !isEmptyLibrary(ledger.library)) throw new EditError('notEmpty');
+}
+
+function copyOf(library: Library, to: ChildParts): { ops: Op[]; report: RestoreReport } {
+  const held = (hash: string | null): string | null => (hash && to.media.find(hash) ? hash : null);
+  const all = liveCards(library);
+  const cards = all.filter(({ image }) => held(image));
+  const copies = new Map(
+    cards.map((card) => [card.id, newCard(to, { ...card, sound: held(card.sound) })])
+  );
+  const { cardSize, activeSceneId } = library.settings;
+
+  const ops: Op[] = [{ op: 'settings.set', cardSize }, ...copies.values()];
+  for (const scene of liveScenes(library)) {
+    const upsert = newScene(to, scene.name);
+    const sceneId = upsert.scene.id;
+    ops.push(
+      upsert,
+      ...additions(
+        sceneId,
+        scene.cardIds.flatMap((id) => copies.get(id)?.card.id ?? [])
+      )
+    );
+    if (scene.id === activeSceneId) ops.push({ op: 'scene.activate', sceneId });
+  }
+
+  const withoutSound = cards.filter(({ sound }) => sound !== held(sound)).length;
+  return {
+    ops,
+    report: { restored: cards.length, withoutPicture: all.length - cards.length, withoutSound },
+  };
+}
