@@ -35,6 +35,14 @@ export function standInKeychain(
       : nativeError('E_STORAGE_ACCESS_ERROR', 'Could not access Keystore');
   }
 
+  function reset(service: string): Promise<boolean> {
+    return app.write(() => {
+      entries().delete(service);
+      onChange();
+      return true;
+    });
+  }
+
   return {
     ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: THIS_DEVICE_ONLY },
     STORAGE_TYPE: { AES_GCM_NO_AUTH: NO_AUTH },
@@ -45,8 +53,10 @@ export function standInKeychain(
         if (!entry) return false;
         return { service, storage, username: entry.username, password: entry.password };
       }),
-    setGenericPassword: (username, password, { service = '', accessible } = {}) =>
-      app.write(() => {
+    async setGenericPassword(username, password, { service = '', accessible } = {}) {
+      // iOS deletes and then adds, so a kill between the two loses the entry.
+      if (ios && state.entries.has(service)) await reset(service);
+      return app.write(() => {
         if (!ios && !(username && password)) {
           throw nativeError('E_INVALID_PARAMETERS', 'The username or password is empty');
         }
@@ -54,12 +64,8 @@ export function standInKeychain(
         entries().set(service, { username, password, leavesDevice });
         onChange();
         return { service, storage };
-      }),
-    resetGenericPassword: ({ service = '' } = {}) =>
-      app.write(() => {
-        entries().delete(service);
-        onChange();
-        return true;
-      }),
+      });
+    },
+    resetGenericPassword: ({ service = '' } = {}) => reset(service),
   };
 }
