@@ -1,0 +1,22 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { Text, type TextProps } from './Text';
+
+interface LiveTextProps extends TextProps {
+  children: string;
+  /** Announces the text when it first appears too, not only when it changes. */
+  urgent?: boolean;
+}
+
+/** Text that screen readers read out by themselves. */
+export function LiveText({ urgent, ...props }: LiveTextProps): ReactNode {
+  const text = props.children;
+  const announced = useRef(urgent ? null : text);
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios' && announced.current !== text)
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    announced.current = text;
+  }, [text]);
+  return <Text role={urgent ? 'alert' : 'status'} accessibilityLiveRegion="polite" {...props} />;
+}

@@ -1,0 +1,114 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type TextInputProps } from 'react-native';
+import { radius, size, space, themedStyles, typography, useTheme } from '../../theme';
+import { IconButton } from './Button';
+import { useRightToLeft } from './Direction';
+import { Icon } from './Icon';
+import { LiveText } from './LiveText';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface InputProps extends TextInputProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+function Input({
+  label,
+  invalid,
+  before,
+  after,
+  ...props
+}: InputProps & { invalid?: boolean; before?: ReactNode; after?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Stack row gap="sm" style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+      {before}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colours.hint}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, { textAlign: useRightToLeft() ? 'right' : 'left' }]}
+        {...props}
+      />
+      {after}
+    </Stack>
+  );
+}
+
+export function TextField({
+  error,
+  hint,
+  ...props
+}: InputProps & { error?: string; hint?: string }): ReactNode {
+  return (
+    <Stack gap="xs">
+      <Text variant="label" colour="secondary" aria-hidden>
+        {props.label}
+      </Text>
+      <Input returnKeyType="done" invalid={Boolean(error)} {...props} />
+      {error ? (
+        <LiveText urgent variant="small" colour="danger">
+          {error}
+        </LiveText>
+      ) : (
+        hint && (
+          <LiveText urgent variant="small" colour="secondary">
+            {hint}
+          </LiveText>
+        )
+      )}
+    </Stack>
+  );
+}
+
+export function SearchField(props: InputProps): ReactNode {
+  const { t } = useTranslation();
+  const clear = (
+    <IconButton
+      icon="close"
+      title={t('common.clearSearch')}
+      onPress={() => props.onChangeText('')}
+    />
+  );
+  return (
+    <Input
+      placeholder={props.label}
+      returnKeyType="search"
+      autoCorrect={false}
+      autoCapitalize="none"
+      before={<Icon name="search" size={20} />}
+      after={props.value !== '' && clear}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  box: {
+    paddingStart: space.md,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    borderRadius: radius.control,
+    backgroundColor: colours.surface,
+  },
+  focused: { borderColor: colours.primary, boxShadow: `0 0 0 1px ${colours.primary}` },
+  invalid: { borderColor: colours.danger, boxShadow: `0 0 0 1px ${colours.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    paddingEnd: space.md,
+    color: colours.text,
+    // With a line height, iOS sets the text of a one-line field too low.
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

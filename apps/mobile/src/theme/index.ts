@@ -1,0 +1,3 @@
+export { logoColours, type Colour, type Tone } from './palettes';
+export * from './tokens';
+export * from './useTheme';
