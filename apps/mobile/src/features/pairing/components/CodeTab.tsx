@@ -1,0 +1,38 @@
+import { PAIRING_CODE } from '@cardlark/protocol';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Text } from '../../../components/ui';
+import { CodeBoxes } from './CodeBoxes';
+
+interface CodeTabProps {
+  busy?: boolean;
+  status: ReactNode;
+  onSubmit: (code: string) => void;
+}
+
+export function CodeTab({ busy, status, onSubmit }: CodeTabProps): ReactNode {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+
+  function change(typed: string): void {
+    setCode(typed);
+    // Only on filling the last box: typing over a full code would spend a try on every digit.
+    if (typed.length === PAIRING_CODE.digits && code.length < typed.length) onSubmit(typed);
+  }
+
+  return (
+    <>
+      <Text colour="secondary" centred>
+        {t('pairing.codeHint')}
+      </Text>
+      <CodeBoxes onChange={change} />
+      {status}
+      <Button
+        title={t('pairing.submit')}
+        busy={busy}
+        disabled={code.length < PAIRING_CODE.digits}
+        onPress={() => onSubmit(code)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../components/ui';
+import type { QrViewProps } from '../../../platform/qrView';
+import { radius, themedStyles } from '../../../theme';
+import { useApp } from '../../shared/hooks/useApp';
+
+export function ScanTab({
+  live,
+  status,
+  ...view
+}: QrViewProps & { live: boolean; status: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { QrView } = useApp().platform;
+  const styles = useStyles();
+  return (
+    <>
+      <Text colour="secondary" centred>
+        {t('pairing.scanHint')}
+      </Text>
+      <View style={styles.camera}>
+        {live && <QrView {...view} />}
+        <View style={styles.target} />
+      </View>
+      {status}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colours, tones }) => ({
+  camera: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 320,
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: tones.neutral.tint,
+  },
+  target: {
+    position: 'absolute',
+    inset: '14%',
+    borderWidth: 3,
+    borderColor: colours.primary,
+    borderRadius: radius.card,
+  },
+}));

@@ -1,0 +1,42 @@
+import { LIMITS, StorageFullError } from '@cardlark/protocol';
+import type { TFunction } from 'i18next';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/ui';
+import { PhotoError } from '../../../platform/photos';
+import { EditError } from '../../../sync/edits/editError';
+import type { Undo } from '../../../sync/types';
+
+type Attempt = (action: () => unknown) => void;
+
+export function describeError(t: TFunction, error: unknown): string {
+  if (error instanceof StorageFullError) return t('problem.full');
+  if (!(error instanceof EditError || error instanceof PhotoError)) return t('problem.failed');
+  return t(`problem.${error.reason}`, { cards: LIMITS.cards, scenes: LIMITS.scenes });
+}
+
+/** Runs a user's action at once, and says why if it fails. */
+export function useAttempt(): Attempt {
+  const { t } = useTranslation();
+  return useCallback(
+    (action) => {
+      new Promise((resolve) => resolve(action())).catch((error: unknown) =>
+        showToast({ tone: 'danger', text: describeError(t, error) })
+      );
+    },
+    [t]
+  );
+}
+
+/** Says what was done, with a way to take it back. */
+export function useOfferUndo(): (text: string, undo: Undo) => void {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  return (text, undo) =>
+    showToast({
+      key: 'undo',
+      tone: 'info',
+      text,
+      action: { title: t('common.undo'), onPress: () => attempt(undo) },
+    });
+}
