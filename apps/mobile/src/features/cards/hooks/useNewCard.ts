@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../../components/ui';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useChild } from '../../shared/hooks/useChild';
+
+/** Opens the wizard, with a scene ticked if one is given. An unfinished card is taken up again. */
+export function useNewCard(sceneId?: string): Action {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const child = useChild();
+
+  function open(): void {
+    const { draft } = child.store.getState();
+    const ticked = sceneId ? [sceneId] : [];
+    if (!draft?.photo) child.draft.begin(ticked);
+    else if (sceneId) child.draft.update({ sceneIds: [...draft.sceneIds, ...ticked] });
+    navigation.navigate('NewCard');
+  }
+
+  return { icon: 'plus', title: t('wizard.title'), onPress: () => attempt(open) };
+}

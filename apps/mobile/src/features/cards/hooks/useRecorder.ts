@@ -1,0 +1,70 @@
+import { LIMITS } from '@cardlark/protocol';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { Recording, RecordingProgress } from '../../../platform/audio';
+import { useApp, useForeground } from '../../shared/hooks/useApp';
+import { useChild } from '../../shared/hooks/useChild';
+import { useSubmit } from '../../shared/hooks/useSubmit';
+
+const SHORTEST_MS = 400;
+/** Stopping takes a moment, and the clip must end within the limit. */
+const STOP_AT_MS = LIMITS.soundMs - 200;
+
+export interface Recorder {
+  /** Null unless it is recording. */
+  readonly progress: RecordingProgress | null;
+  /** From the start of a take until it has been kept or dropped. */
+  readonly busy: boolean;
+  readonly tooShort: boolean;
+  readonly failure: string | undefined;
+  start(): void;
+  stop(): void;
+}
+
+/** `onTake` gets the scratch path of each take that is long enough. */
+export function useRecorder(onTake: (path: string) => unknown): Recorder {
+  const { audio, files, haptics } = useApp().platform;
+  const { media } = useChild();
+  const take = useRef<{ path: string; recording: Recording } | null>(null);
+  const [progress, setProgress] = useState<RecordingProgress | null>(null);
+  const [tooShort, setTooShort] = useState(false);
+
+  const finish = useSubmit(async (path: string, recording: Recording) => {
+    const short = (await recording.stop()) < SHORTEST_MS;
+    setTooShort(short);
+    haptics.play(short ? 'warning' : 'tick');
+    await (short ? files.remove(path) : onTake(path));
+  });
+
+  function start(): void {
+    if (take.current || finish.busy) return;
+    haptics.play('tick');
+    setTooShort(false);
+    setProgress({ ms: 0, level: 0 });
+    const path = media.scratchPath('sound');
+    take.current = {
+      path,
+      recording: audio.record(path, (next) => take.current?.path === path && setProgress(next)),
+    };
+  }
+
+  function stop(): void {
+    if (take.current) finish.submit(take.current.path, take.current.recording);
+    take.current = null;
+    setProgress(null);
+  }
+
+  // The recorder has no limit of its own, and does not notice a call or a switch of apps.
+  const mustStop = !useForeground() || (progress?.ms ?? 0) >= STOP_AT_MS;
+  const stopNow = useEffectEvent(stop);
+  useEffect(() => (mustStop ? stopNow() : undefined), [mustStop]);
+  useEffect(() => () => void take.current?.recording.stop().catch(() => undefined), []);
+
+  return {
+    progress,
+    busy: progress !== null || finish.busy,
+    tooShort,
+    failure: finish.failure,
+    start,
+    stop,
+  };
+}

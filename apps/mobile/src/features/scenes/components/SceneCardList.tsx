@@ -1,0 +1,86 @@
+import type { Scene } from '@cardlark/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Dialog,
+  Menu,
+  SortableList,
+  SortableRow,
+  useMoveItems,
+  type SortableRowProps,
+} from '../../../components/ui';
+import { CardPicture } from '../../shared/components/CardPicture';
+import { useAttempt, useOfferUndo } from '../../shared/hooks/useAttempt';
+import { useCard, useChild } from '../../shared/hooks/useChild';
+import { useSceneCards } from '../hooks/useSceneCards';
+
+function CardRow({ id, sorting }: SortableRowProps): ReactNode {
+  const navigation = useNavigation();
+  const card = useCard(id);
+  return (
+    card && (
+      <SortableRow
+        title={card.label}
+        leading={<CardPicture hash={card.image} width={48} />}
+        sorting={sorting}
+        onPress={() => navigation.navigate('CardDetail', { cardId: id })}
+      />
+    )
+  );
+}
+
+/** A scene's cards, to be moved or taken out. */
+export function SceneCardList({ scene, empty }: { scene: Scene; empty: ReactElement }): ReactNode {
+  const { t } = useTranslation();
+  const { scenes } = useChild();
+  const attempt = useAttempt();
+  const offerUndo = useOfferUndo();
+  const cardIds = useSceneCards(scene.id, (cards) => cards.map(({ id }) => id));
+  const move = useCallback(
+    (id: string, to: number) => attempt(() => scenes.moveCard(scene.id, id, to)),
+    [attempt, scenes, scene.id]
+  );
+
+  const [managedId, setManagedId] = useState('');
+  const managed = useCard(managedId);
+  const moves = useMoveItems(cardIds, managedId, move);
+  const close = (): void => setManagedId('');
+
+  function remove(): void {
+    close();
+    offerUndo(
+      t('editor.removed', { name: managed?.label, scene: scene.name }),
+      scenes.removeCard(scene.id, managedId)
+    );
+  }
+
+  return (
+    <>
+      <SortableList
+        ids={cardIds}
+        Row={CardRow}
+        onMove={move}
+        onOptions={setManagedId}
+        empty={empty}
+      />
+      {managed && cardIds.includes(managedId) && (
+        <Dialog title={managed.label} onClose={close}>
+          <Menu
+            status={moves.place}
+            onClose={close}
+            items={[
+              ...moves.items,
+              {
+                icon: 'remove',
+                title: t('editor.remove'),
+                danger: true,
+                onPress: () => attempt(remove),
+              },
+            ]}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { liveCard, type Card } from '@cardlark/protocol';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, CheckRow, Header, Screen, SearchField } from '../../../components/ui';
+import type { ScreenProps } from '../../../navigation/routes';
+import { space } from '../../../theme';
+import { NoCards } from '../../library/components/NoCards';
+import { useCardSearch } from '../../library/hooks/useCardSearch';
+import { CardPicture } from '../../shared/components/CardPicture';
+import { GoneScreen } from '../../shared/components/GoneScreen';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useChild, useChildState, useScene } from '../../shared/hooks/useChild';
+import { useListReset } from '../../shared/hooks/useListReset';
+
+interface ChoiceProps {
+  card: Card;
+  alreadyIn: boolean;
+  picked: boolean;
+  onToggle: (cardId: string) => void;
+}
+
+const Choice = memo(function Choice({ card, alreadyIn, picked, onToggle }: ChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <CheckRow
+      title={card.label}
+      detail={alreadyIn ? t('editor.alreadyIn') : undefined}
+      leading={<CardPicture hash={card.image} width={56} />}
+      checked={alreadyIn || picked}
+      disabled={alreadyIn}
+      onPress={() => onToggle(card.id)}
+    />
+  );
+});
+
+export function AddCardsScreen({ navigation, route }: ScreenProps<'AddCards'>): ReactNode {
+  const { t } = useTranslation();
+  const { scenes } = useChild();
+  const attempt = useAttempt();
+  const { sceneId } = route.params;
+  const scene = useScene(sceneId);
+  const members = useMemo(() => new Set(scene?.cardIds), [scene]);
+  const [typed, setTyped] = useState('');
+  const { matches, query } = useCardSearch(typed);
+  const list = useListReset<Card>(query);
+
+  const [ticked, setTicked] = useState<string[]>([]);
+  // Another caregiver may add or delete a card while it is ticked here.
+  const picked = useChildState(({ library }) =>
+    ticked.filter((id) => liveCard(library, id) && !members.has(id))
+  );
+  const toggle = useCallback(
+    (id: string) =>
+      setTicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+    []
+  );
+
+  function add(): void {
+    scenes.addCards(sceneId, picked);
+    navigation.goBack();
+  }
+
+  if (!scene) return <GoneScreen kind="scenes" />;
+  const count = picked.length;
+  return (
+    <Screen
+      list
+      header={<Header title={t('editor.addCards')} />}
+      top={<SearchField label={t('library.search')} value={typed} onChangeText={setTyped} />}
+      footer={
+        <Button
+          title={t('editor.addCount', { count })}
+          disabled={count === 0}
+          onPress={() => attempt(add)}
+        />
+      }
+    >
+      <FlashList
+        {...list}
+        data={matches}
+        renderItem={({ item }) => (
+          <Choice
+            card={item}
+            alreadyIn={members.has(item.id)}
+            picked={picked.includes(item.id)}
+            onToggle={toggle}
+          />
+        )}
+        ListEmptyComponent={<NoCards query={query} />}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { padding: space.sm } });
