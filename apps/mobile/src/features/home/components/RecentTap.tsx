@@ -1,0 +1,54 @@
+import type { Tap } from '@cardlark/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconTile, showToast, Text, Touchable } from '../../../components/ui';
+import { timeAgo } from '../../../localization/times';
+import { space } from '../../../theme';
+import { CardPicture } from '../../shared/components/CardPicture';
+import { useChildState, useMediaPath } from '../../shared/hooks/useChild';
+import { usePlay } from '../../shared/hooks/usePlay';
+import { TickingText } from './TickingText';
+
+const WIDTH = 71;
+const PICTURE = 63;
+
+export function RecentTap({ tap, greyed }: { tap: Tap; greyed: boolean }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const record = useChildState(({ library }) => library.cards.get(tap.cardId));
+  const card = record?.deleted ? undefined : record;
+  const sound = useMediaPath(card?.sound);
+  const play = usePlay();
+
+  function press(): void {
+    if (!record || card?.sound) play(sound);
+    else showToast({ tone: 'info', text: card ? t('card.noSound') : t('card.gone') });
+  }
+
+  return (
+    <Touchable
+      testID="recent-tap"
+      onPress={press}
+      style={[styles.tap, { width: WIDTH * Math.max(1, fontScale) }]}
+    >
+      <View style={[styles.picture, greyed && styles.greyed]}>
+        {record?.deleted ? (
+          <IconTile name="trash" tone="neutral" size={PICTURE} />
+        ) : (
+          <CardPicture hash={card?.image} width={PICTURE} />
+        )}
+      </View>
+      <Text variant="label" colour={greyed ? 'hint' : 'text'} centred numberOfLines={1}>
+        {card?.label ?? (record ? t('taps.deletedCard') : t('taps.unknownCard'))}
+      </Text>
+      <TickingText variant="caption" at={(now) => timeAgo(i18n, tap.at, now)} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tap: { alignItems: 'center', paddingHorizontal: 2 },
+  picture: { marginBottom: space.xs },
+  greyed: { opacity: 0.45, filter: 'grayscale(1)' },
+});

@@ -1,0 +1,27 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  Home: undefined;
+  Pairing: undefined;
+  About: undefined;
+  InitialSync: undefined;
+  Library: undefined;
+  NewCard: undefined;
+  CardDetail: { cardId: string };
+  ReplacePhoto: { cardId: string };
+  ReplaceSound: { cardId: string };
+  Scenes: undefined;
+  SceneEditor: { sceneId: string };
+  AddCards: { sceneId: string };
+  ChildSettings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}
