@@ -1,5 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { AppState, I18nManager, Linking, Platform as system } from 'react-native';
+import { AppState, Linking, Platform as system } from 'react-native';
 import hapticFeedback from 'react-native-haptic-feedback';
 import cropper from 'react-native-image-crop-picker';
 import * as picker from 'react-native-image-picker';
@@ -44,7 +44,7 @@ export function createDevicePlatform(): Omit<Platform, 'radio'> {
     files: createFiles(fs),
     haptics: createHaptics(hapticFeedback),
     keystore: createKeystore(keychain),
-    locale: createLocale({ localize, i18nManager: I18nManager, linking: Linking, system }),
+    locale: createLocale({ localize, linking: Linking, system }),
     photos: createPhotos({ picker, cropper, images, fs, permissions, clock, system }),
     QrView:
       system.OS === 'ios'

@@ -15,7 +15,7 @@ import { objectUrls } from './objectUrls';
 import { speaker } from './speaker';
 import { standInCamera } from './VisionCamera';
 
-interface BrowserOptions {
+export interface BrowserOptions {
   readonly hardware: PhoneHardware;
   readonly launch: Launch;
   readonly language: () => string;
@@ -41,11 +41,10 @@ export function browserDevices(
     // A computer has nothing to vibrate.
     haptics: createHaptics({ trigger: () => undefined }),
     locale: createLocale({
-      localize: standInLocalize(system, language, onOpenSettings),
-      i18nManager: {
-        // As on Android, allowing it turns nothing.
-        allowRTL: () => undefined,
-        forceRTL: (forced) => (document.dir = forced ? 'rtl' : 'ltr'),
+      // This phone has its 24-hour switch on.
+      localize: {
+        ...standInLocalize(system, language, onOpenSettings),
+        uses24HourClock: () => true,
       },
       linking: { openSettings, sendIntent: openSettings },
       system,

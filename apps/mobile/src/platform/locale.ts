@@ -2,7 +2,5 @@
 export interface Locale {
   bestLanguage<Tag extends string>(supported: readonly Tag[]): Tag | undefined;
   uses24HourClock(): boolean;
-  /** Tells the system which way to lay out its own views. */
-  setRightToLeft(rightToLeft: boolean): void;
   openLanguageSettings(): Promise<void>;
 }

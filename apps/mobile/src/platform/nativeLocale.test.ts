@@ -11,7 +11,6 @@ function phone(OS, Version) {
       () => state.language,
       () => (state.opened = 'app language')
     ),
-    i18nManager: { allowRTL: (on) => (state.allowed = on), forceRTL: (on) => (state.forced = on) },
     linking: {
       openSettings: async () => (state.opened = 'app settings'),
       sendIntent: async (action) => (state.opened = action),
@@ -26,12 +25,6 @@ test('the language and the clock are read afresh each time', () => {
   state.language = 'de-AT';
   expect([locale.bestLanguage(['en', 'de']), locale.uses24HourClock()]).toEqual(['de', true]);
   expect(locale.bestLanguage(['en'])).toBeUndefined();
-});
-
-test.each([true, false])('right to left is stored as %s', (on) => {
-  const { locale, state } = phone('android', 35);
-  locale.setRightToLeft(on);
-  expect(state).toMatchObject({ allowed: on, forced: on });
 });
 
 test.each([

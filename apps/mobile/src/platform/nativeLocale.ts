@@ -1,4 +1,4 @@
-import type { I18nManager, Linking } from 'react-native';
+import type { Linking } from 'react-native';
 import type * as Localize from 'react-native-localize';
 import type { Locale } from './locale';
 import { isAndroidFrom, type System } from './system';
@@ -10,20 +10,14 @@ export type LocalizeLibrary = Pick<
 
 interface LocaleParts {
   readonly localize: LocalizeLibrary;
-  readonly i18nManager: Pick<typeof I18nManager, 'allowRTL' | 'forceRTL'>;
   readonly linking: Pick<Linking, 'openSettings' | 'sendIntent'>;
   readonly system: System;
 }
 
-export function createLocale({ localize, i18nManager, linking, system }: LocaleParts): Locale {
+export function createLocale({ localize, linking, system }: LocaleParts): Locale {
   return {
     bestLanguage: (supported) => localize.findBestLanguageTag(supported)?.languageTag,
     uses24HourClock: () => localize.uses24HourClock(),
-    setRightToLeft(rightToLeft) {
-      // Android does not turn by itself. Both settings are stored, so both are set either way.
-      i18nManager.allowRTL(rightToLeft);
-      i18nManager.forceRTL(rightToLeft);
-    },
     openLanguageSettings() {
       if (system.OS === 'ios') return linking.openSettings();
       // Before Android 13 an app has no language of its own.

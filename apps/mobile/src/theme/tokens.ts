@@ -2,7 +2,14 @@ import type { TextStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 export const radius = { badge: 6, control: 12, card: 16, sheet: 20, round: 999 } as const;
-export const size = { touch: 44, control: 52, icon: 24, smallIcon: 18, column: 560 } as const;
+export const size = {
+  touch: 44,
+  control: 52,
+  icon: 24,
+  smallIcon: 18,
+  column: 560,
+  tallScreen: 800,
+} as const;
 export const timing = { quick: 150, normal: 250 } as const;
 
 function type(

@@ -1,6 +1,7 @@
 import { LIMITS } from '@cardlark/protocol';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Banner, Button, ProgressBar, Stack, Text } from '../../../components/ui';
 import { CardPicture } from '../../shared/components/CardPicture';
 import { DeniedBanner } from '../../shared/components/PermissionBanners';
@@ -8,6 +9,9 @@ import { usePermission } from '../../shared/hooks/usePermission';
 import { usePlay } from '../../shared/hooks/usePlay';
 import type { Recorder } from '../hooks/useRecorder';
 import { RecordButton } from './RecordButton';
+
+/** Of the screen's height. It brings the button down to where a thumb rests. */
+const PICTURE_SHARE = 0.26;
 
 interface SoundRecorderProps {
   image: string | undefined;
@@ -27,7 +31,7 @@ export function SoundRecorder({ image, take, recorder }: SoundRecorderProps): Re
   return (
     <>
       <Stack centred>
-        <CardPicture hash={image} width={140} />
+        <CardPicture hash={image} width={useWindowDimensions().height * PICTURE_SHARE} />
         <Text role="heading" variant="title" centred>
           {t('recorder.title')}
         </Text>

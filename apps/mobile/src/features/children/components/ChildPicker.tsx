@@ -5,8 +5,8 @@ import {
   Badge,
   Button,
   EmptyState,
-  Icon,
   IconButton,
+  IconTile,
   RowWithButtons,
   SearchField,
   Sheet,
@@ -89,7 +89,10 @@ function ChildRow({
       accessibilityState={{ selected: current }}
       onPress={onSelect}
       onLongPress={onOptions}
-      trailing={current && <Icon name="check" colour="primary" />}
+      leading={
+        <IconTile name={current ? 'check' : 'person'} tone={current ? 'brand' : 'neutral'} />
+      }
+
       after={
         <IconButton icon="more" title={t('common.optionsFor', { name })} onPress={onOptions} />
       }

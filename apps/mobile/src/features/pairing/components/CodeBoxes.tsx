@@ -70,5 +70,6 @@ const useStyles = themedStyles(({ colours }) => ({
     fontFamily: typography.display.fontFamily,
     fontSize: typography.display.fontSize,
     fontWeight: 'normal',
+    outlineColor: colours.primary,
   },
 }));

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type GestureResponderEvent } from 'react-native';
+import { useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { Stack, Text, Touchable } from '../../../components/ui';
-import { radius, space, themedStyles } from '../../../theme';
+import { radius, size, space, themedStyles } from '../../../theme';
 import { Mosaic } from '../components/Mosaic';
 import { SceneBadge } from '../components/SceneBadge';
 import { useSceneSummary } from '../hooks/useSceneSummary';
@@ -40,7 +40,11 @@ export const SceneTile = memo(function SceneTile({
             {t('common.cards', { count })}
           </Text>
         </Stack>
-        <Mosaic sceneId={sceneId} columns={3} rows={1} />
+        <Mosaic
+          sceneId={sceneId}
+          columns={3}
+          rows={useWindowDimensions().height < size.tallScreen ? 1 : 2}
+        />
         {status ? (
           <SceneBadge status={status} />
         ) : (
