@@ -1,0 +1,36 @@
+@font-face {
+  font-family: AtkinsonHyperlegibleNext-Regular;
+  src: url('../../apps/mobile/assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf');
+}
+
+@font-face {
+  font-family: AtkinsonHyperlegibleNext-Medium;
+  src: url('../../apps/mobile/assets/fonts/AtkinsonHyperlegibleNext-Medium.ttf');
+}
+
+@font-face {
+  font-family: AtkinsonHyperlegibleNext-SemiBold;
+  src: url('../../apps/mobile/assets/fonts/AtkinsonHyperlegibleNext-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: AtkinsonHyperlegibleNext-Bold;
+  src: url('../../apps/mobile/assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  scrollbar-width: none;
+}
