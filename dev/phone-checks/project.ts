@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+export { LANGUAGE_TAGS as languages } from '@cardlark/mobile/src/localization/languages';
+
 /** Each check is named for what it promises, and throws if that is not so. */
 export type Checks = Record<string, () => void | Promise<void>>;
 
@@ -8,7 +10,6 @@ export const root = path.resolve(__dirname, '../..');
 export const mobile = path.join(root, 'apps/mobile');
 
 export const appId = 'org.cardlark.caregiver';
-export const languages = ['en', 'es', 'fr', 'de', 'pt', 'hi', 'zh-Hans', 'ar'];
 export const fonts = readdirSync(path.join(mobile, 'assets/fonts')).filter((name) =>
   name.endsWith('.ttf')
 );

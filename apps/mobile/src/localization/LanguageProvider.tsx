@@ -1,13 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import type { Locale } from '../platform/locale';
 import type { Platform } from '../platform/platform';
 import { createI18n } from './i18n';
-import { LANGUAGE_TAGS, type LanguageTag } from './languages';
-
-function phoneLanguage(locale: Locale): LanguageTag {
-  return locale.bestLanguage(LANGUAGE_TAGS) ?? 'en';
-}
+import { phoneLanguage } from './languages';
 
 /** Follows the phone's language, which may have changed whenever the app returns. */
 export function LanguageProvider({
