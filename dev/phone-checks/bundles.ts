@@ -9,12 +9,17 @@ const hermesc = path.join(
   `node_modules/hermes-compiler/hermesc/${hermescFolders[process.platform] ?? 'linux64'}-bin/hermesc`
 );
 
-/** Bundles a folder's index.ts as a release build does, and lists the modules that went in. */
-async function bundle(folder: string, platform: string, output: string): Promise<string[]> {
+/** Bundles as a release build does, with `folder`'s Metro config. Lists the modules that went in. */
+export async function bundle(
+  folder: string,
+  entry: string,
+  platform: string,
+  output: string
+): Promise<string[]> {
   await runScript('react-native/cli.js', [
     'bundle',
     `--config=${path.join(root, folder, 'metro.config.js')}`,
-    `--entry-file=${path.join(root, folder, 'index.ts')}`,
+    `--entry-file=${path.join(root, entry)}`,
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
@@ -31,7 +36,7 @@ export function bundleChecks(folder: string, platforms: ('android' | 'ios')[]): 
 
   async function check(platform: string, scratch: string): Promise<void> {
     const output = path.join(scratch, 'bundle.js');
-    const modules = await bundle(folder, platform, output);
+    const modules = await bundle(folder, `${folder}/index.ts`, platform, output);
     if (!isDev(folder)) expectNone(modules.filter(isDev), 'Dev modules in the release bundle');
     await run(hermesc, ['-w', '-O', '-emit-binary', '-out', `${output}.hbc`, output]);
   }

@@ -4,11 +4,14 @@ import { bundleChecks } from './bundles';
 import { iosPlistChecks } from './iosPlists';
 import { libraryChecks } from './libraries';
 import { root, type Checks } from './project';
+import { strippedJourneyChecks } from './strippedJourney';
 import { runScript } from './tools';
 import { xcodeProjectChecks } from './xcodeProject';
 
 const checks: Checks = {
   ...bundleChecks('apps/mobile', ['android', 'ios']),
+  ...bundleChecks('dev/phone', ['android']),
+  ...strippedJourneyChecks,
   ...libraryChecks,
   ...androidPermissionChecks,
   ...androidProjectChecks,
