@@ -1,6 +1,5 @@
-// Hermes has no plural rules, and without them i18next silently uses English ones.
-import 'intl-pluralrules';
-import { createInstance, type i18n as I18n, type PostProcessorModule } from 'i18next';
+import './pluralRules';
+import { createInstance, type i18n as I18n } from 'i18next';
 import type english from './catalogues/en.json';
 import { LANGUAGE_TAGS, LANGUAGES, type LanguageTag } from './languages';
 
@@ -10,17 +9,8 @@ declare module 'i18next' {
   }
 }
 
-// i18next fills placeholders one after another, so a label that reads "{{child}}" would be filled
-// in as well. Its braces wait as a control character, which no label holds, until the end.
-const HIDDEN_BRACE = '\u0001';
-const showBraces: PostProcessorModule = {
-  type: 'postProcessor',
-  name: 'showBraces',
-  process: (text) => text.replaceAll(HIDDEN_BRACE, '{'),
-};
-
 export function createI18n(language: LanguageTag): I18n {
-  const i18n = createInstance().use(showBraces);
+  const i18n = createInstance();
   void i18n.init({
     lng: language,
     fallbackLng: 'en',
@@ -28,8 +18,9 @@ export function createI18n(language: LanguageTag): I18n {
     resources: Object.fromEntries(
       LANGUAGE_TAGS.map((tag) => [tag, { translation: LANGUAGES[tag].translation }])
     ),
-    interpolation: { escape: (value) => String(value).replaceAll('{', HIDDEN_BRACE) },
-    postProcess: showBraces.name,
+    interpolation: { escapeValue: false },
+    // The cache would keep a native formatter for every number that was ever shown.
+    cacheInBuiltFormats: false,
   });
   return i18n;
 }

@@ -16,11 +16,21 @@ import french from './catalogues/fr.json';
 import hindi from './catalogues/hi.json';
 import portuguese from './catalogues/pt.json';
 import chinese from './catalogues/zh-Hans.json';
+import { asciiDigits } from './digits';
 
 interface Language {
   readonly translation: object;
   readonly dates: DateLocale;
 }
+
+function withDistances(locale: DateLocale, mend: (text: string) => string): DateLocale {
+  return { ...locale, formatDistance: (...parts) => mend(locale.formatDistance(...parts)) };
+}
+
+/** date-fns writes Devanagari digits in distances alone; Hindi dates and counts have 0 to 9. */
+const hindiDates = withDistances(hi, (text) => text.replace(/[०-९]+/g, asciiDigits));
+/** A distance always follows "منذ" or "نحو", after which the dual ends in ين. */
+const arabicDates = withDistances(ar, (text) => text.replace(/ان$/, 'ين'));
 
 export const LANGUAGES = {
   en: { translation: english, dates: enUS },
@@ -28,16 +38,16 @@ export const LANGUAGES = {
   fr: { translation: french, dates: fr },
   de: { translation: german, dates: de },
   pt: { translation: portuguese, dates: ptBR },
-  hi: { translation: hindi, dates: hi },
+  hi: { translation: hindi, dates: hindiDates },
   'zh-Hans': { translation: chinese, dates: zhCN },
-  ar: { translation: arabic, dates: ar },
+  ar: { translation: arabic, dates: arabicDates },
 } satisfies Record<string, Language>;
 
 export type LanguageTag = keyof typeof LANGUAGES;
 
 export const LANGUAGE_TAGS = Object.keys(LANGUAGES) as LanguageTag[];
 
-export function phoneLanguage(locale: Pick<Locale, 'bestLanguage'>): LanguageTag {
+export function phoneLanguage(locale: Locale): LanguageTag {
   // Android may name Chinese without its script, as zh-CN, which does not match zh-Hans.
   const best = locale.bestLanguage([...LANGUAGE_TAGS, 'zh']) ?? 'en';
   return best === 'zh' ? 'zh-Hans' : best;

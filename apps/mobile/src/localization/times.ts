@@ -26,7 +26,9 @@ export function duration(i18n: I18n, seconds: number): string {
 
 export function lastSeen(i18n: I18n, at: string, now: number, uses24HourClock: boolean): string {
   const locale = localeOf(i18n);
-  const time = format(at, uses24HourClock ? 'HH:mm' : 'p', { locale });
+  // Most of date-fns's own patterns have 24 hours, whatever the phone is set to.
+  const twelveHours = i18n.language === 'zh-Hans' ? 'a h:mm' : 'h:mm a';
+  const time = format(at, uses24HourClock ? 'HH:mm' : twelveHours, { locale });
   if (isSameDay(at, now)) return i18n.t('taps.lastSeen', { time });
   return i18n.t('taps.lastSeenOnDay', { time, day: format(at, 'PP', { locale }) });
 }
