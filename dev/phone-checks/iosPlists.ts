@@ -7,10 +7,17 @@ import { fonts, languages, read, type Checks } from './project';
 
 const asked = ['Bluetooth', 'Camera', 'Microphone'];
 
-/** The photo picker asks for nothing, but the App Store wants a text for the code it links. */
-const purposes = ['BluetoothAlways', 'Camera', 'Microphone', 'PhotoLibrary'].map(
-  (name) => `NS${name}UsageDescription`
-);
+/**
+ * The photo picker asks for nothing, but the App Store wants a text for the code it links. The
+ * permissions library warns at each check unless both Bluetooth texts are there.
+ */
+const purposes = [
+  'BluetoothAlways',
+  'BluetoothPeripheral',
+  'Camera',
+  'Microphone',
+  'PhotoLibrary',
+].map((name) => `NS${name}UsageDescription`);
 
 const strings = z.array(z.string().min(1)).min(1);
 
