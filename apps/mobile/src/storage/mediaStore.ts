@@ -12,6 +12,8 @@ export class MediaStore implements MediaShelf {
   private readonly folder: MediaFolder;
   private readonly files: Files;
   private readonly items = new Map<string, MediaItem>();
+  /** Files that another child's store is copying. */
+  private readonly lent = new Set<readonly string[]>();
   /** Writes take turns, so that a sweep never meets a file that is about to be named. */
   private readonly inTurn = pLimit(1);
 
@@ -68,12 +70,16 @@ export class MediaStore implements MediaShelf {
     hashes: readonly string[],
     name: () => Result
   ): Promise<Result> {
+    source.lent.add(hashes);
     return this.inTurn(async () => {
       for (const hash of hashes) {
         const item = source.find(hash);
         if (item && !this.find(hash)) await this.copyIn(source.folder.file(item), item);
       }
       return name();
+    }).finally(() => {
+      source.lent.delete(hashes);
+      source.onChange();
     });
   }
 
@@ -114,15 +120,15 @@ export class MediaStore implements MediaShelf {
     });
   }
 
-  /** Deletes every file and part file whose hash is not named. */
+  /** Deletes every file and part file whose hash is not named, and the parts of whole files. */
   sweep(named: () => ReadonlySet<string>): Promise<void> {
     return this.inTurn(async () => {
-      const keep = named();
+      const keep = new Set([...named(), ...[...this.lent].flat()]);
       const loose = [...this.items.values()].filter(({ hash }) => !keep.has(hash));
       for (const { hash } of loose) this.items.delete(hash);
       if (loose.length > 0) this.onChange();
       for (const item of loose) await this.files.remove(this.folder.file(item));
-      await this.removeFrom(this.folder.parts, (hash) => !keep.has(hash));
+      await this.removeFrom(this.folder.parts, (hash) => !keep.has(hash) || this.items.has(hash));
     });
   }
 

@@ -39,6 +39,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       updated_at TEXT NOT NULL,
       updated_by TEXT NOT NULL,
       deleted INTEGER NOT NULL,
+      place INTEGER NOT NULL,
       PRIMARY KEY (child_id, id)
     )`,
     `CREATE TABLE scenes (

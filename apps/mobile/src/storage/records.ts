@@ -61,8 +61,8 @@ export function readLibrary(database: Database, childId: string): Library {
 function readCards(database: Database, childId: string): Map<string, Card> {
   const rows = database.read<Stored<Card>>(
     `SELECT id, label, image, sound, created_at AS createdAt, updated_at AS updatedAt,
-       updated_by AS updatedBy, deleted
-     FROM cards WHERE child_id = ? ORDER BY rowid`,
+       updated_by AS updatedBy, deleted, place
+     FROM cards WHERE child_id = ? ORDER BY place`,
     [childId]
   );
   return new Map(rows.map((row) => [row.id, { ...row, deleted: row.deleted === 1 }]));
@@ -112,15 +112,13 @@ export function putRecords(
 }
 
 function putCard(childId: string, card: Card): Statement {
-  const { id, label, image, sound, createdAt, updatedAt, updatedBy, deleted } = card;
+  const { id, label, image, sound, createdAt, updatedAt, updatedBy, place = 0 } = card;
+  const deleted = Number(card.deleted);
   return {
-    // An update in place keeps the row's number, and with it the order in which cards came.
-    sql: `INSERT INTO cards
-            (child_id, id, label, image, sound, created_at, updated_at, updated_by, deleted)
-          VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9)
-          ON CONFLICT DO UPDATE
-          SET label = ?3, image = ?4, sound = ?5, updated_at = ?7, updated_by = ?8, deleted = ?9`,
-    params: [childId, id, label, image, sound, createdAt, updatedAt, updatedBy, Number(deleted)],
+    sql: `REPLACE INTO cards
+            (child_id, id, label, image, sound, created_at, updated_at, updated_by, deleted, place)
+          VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    params: [childId, id, label, image, sound, createdAt, updatedAt, updatedBy, deleted, place],
   };
 }
 

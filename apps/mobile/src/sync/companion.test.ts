@@ -109,3 +109,26 @@ test('a restore reports the cards whose files never reached this phone', async (
     withoutSound: 1,
   });
 });
+
+test("with no scene, a new phone and a restored device keep the child's order of cards", async () => {
+  const home = new Household();
+  const { world, device } = home;
+  const mum = await home.addCarer('Mum');
+  mum.child.scenes.activate(null);
+  mum.child.cards.rename(home.card('Juice'), 'Drink');
+  await mum.sync();
+  const dad = await home.addCarer('Dad');
+  const replacement = world.addChild('New tablet');
+  await world.pair(dad.phone, replacement);
+  await dad.phone.start();
+  await dad.phone.app.restore(device.state.id, replacement.state.id);
+  await world.synced(replacement, dad.phone);
+
+  for (const { state } of [device, dad, replacement])
+    expect(shownCards(state.library).map(({ label }) => label)).toEqual([
+      'Drink',
+      'Milk',
+      'Bed',
+      'Bus',
+    ]);
+});

@@ -99,7 +99,9 @@ export class PairedChild implements Child {
   }
 
   dismissNotice(id: string): void {
-    this.parts.ledger.commit({ dropNoticeId: id });
+    // A newer notice about the same thing may have taken its place, and not be due yet.
+    if (this.store.getState().notices.some((notice) => notice.id === id))
+      this.parts.ledger.commit({ dropNoticeId: id });
   }
 
   setStatus(status: LinkStatus): void {

@@ -39,7 +39,7 @@ function upsertCard(
   { card, changed }: OpOf<'card.upsert'>,
   updatedAt: string
 ): Patch {
-  const before = library.cards.get(card.id) ?? card;
+  const before = library.cards.get(card.id) ?? { ...card, place: library.cards.size };
   const fields = Object.fromEntries(changed.map((field) => [field, card[field]]));
   return {
     cards: [{ ...before, ...fields, deleted: false, updatedAt, updatedBy: card.updatedBy }],

@@ -14,9 +14,11 @@ export function liveScene(library: Scenes, id: string | null): Scene | undefined
   return scene?.deleted ? undefined : scene;
 }
 
-/** In the order in which this device first held them. */
+/** In the order in which they reached the child's device. */
 export function liveCards(library: Cards): Card[] {
-  return [...library.cards.values()].filter((card) => !card.deleted);
+  return [...library.cards.values()]
+    .filter((card) => !card.deleted)
+    .sort((a, b) => (a.place ?? 0) - (b.place ?? 0));
 }
 
 /** In the caregivers' order. */

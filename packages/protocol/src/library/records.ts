@@ -28,6 +28,8 @@ export const cardSchema = z.object({
   updatedAt: dateSchema,
   updatedBy: idSchema,
   deleted: z.boolean(),
+  /** How many cards the library held before this one. A new card gets it as it is applied. */
+  place: countSchema.optional(),
 });
 export type Card = z.infer<typeof cardSchema>;
 

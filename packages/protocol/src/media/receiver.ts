@@ -55,10 +55,9 @@ export class MediaReceiver {
   }
 
   private async answerOffer({ items }: SessionFrameOf<'offer'>): Promise<void> {
-    const bytes = items.reduce(
-      (sum, { hash, size }) => (this.shelf.find(hash) ? sum : sum + size),
-      0
-    );
+    let bytes = 0;
+    for (const { hash, size } of items)
+      if (!this.shelf.find(hash)) bytes += size - (await this.shelf.partSize(hash));
     if (bytes > 0 && !(await this.shelf.hasRoom(bytes))) void this.session.send({ t: 'full' });
     else await this.sendWant(items.map(({ hash }) => hash));
   }

@@ -75,7 +75,8 @@ export class MediaSender {
     const got = await answer;
     this.unanswered--;
     if (got.hash !== hash) throw new Error('A piece was answered out of turn');
-    if (isCurrent()) this.follow(transfer, got, end);
+    // An outdated offset means nothing, but a receiver that has stopped takes no further piece.
+    if (got.stop ? this.transfers.includes(transfer) : isCurrent()) this.follow(transfer, got, end);
   }
 
   private follow(transfer: Transfer, got: SessionFrameOf<'got'>, expected: number): void {

@@ -19,12 +19,20 @@ export function queue({ ledger, platform }: ChildParts, ops: readonly Op[], also
   ledger.commit({ ...also, ...queued(ledger, ops, isoNow(platform.clock)) });
 }
 
-/** Takes the place of the waiting op of its type. If it then changes nothing, it is left out too. */
-export function queueLatest(parts: ChildParts, op: OpOf<'scene.activate' | 'settings.set'>): void {
+/**
+ * Takes the place of the waiting op of its type. If it then changes nothing, it is left out too.
+ * The ops that it `needs` go before it, in the same transaction.
+ */
+export function queueLatest(
+  parts: ChildParts,
+  op: OpOf<'scene.activate' | 'settings.set'>,
+  needs: readonly Op[] = []
+): void {
   const { library, records, ops } = parts.ledger;
-  const edit = { op, updatedAt: isoNow(parts.platform.clock) };
+  const updatedAt = isoNow(parts.platform.clock);
+  const edits = [...needs, op].map((each) => ({ op: each, updatedAt }));
   const changes = (before: typeof library): boolean =>
-    !dequal(applyEdits(before, [edit]).settings, before.settings);
+    !dequal(applyEdits(before, edits).settings, applyEdits(before, edits.slice(0, -1)).settings);
   if (!changes(library)) return;
 
   const dropOps = ops.filter((pending) => pending.op.op === op.op && pending.state === 'queued');
@@ -36,7 +44,7 @@ export function queueLatest(parts: ChildParts, op: OpOf<'scene.activate' | 'sett
         ops.filter((pending) => !dropOps.includes(pending))
       )
     );
-  queue(parts, takesBack ? [] : [op], { dropOps });
+  queue(parts, takesBack ? needs : [...needs, op], { dropOps });
 }
 
 export function existing<Item>(item: Item | null | undefined): Item {

@@ -127,3 +127,12 @@ test('a file goes once nothing names it, and one that is too large is refused', 
   expect(mum.phone.hardware.listFiles()).not.toContain(old);
   expect(mum.phone.hardware.listFiles()).toHaveLength(8);
 });
+
+test("Undo of the active scene's delete is one write, so a kill cannot halve it", async () => {
+  const { home, mum, scenes } = await offline();
+  const undo = scenes.remove(home.scene('Home'));
+  mum.phone.launch.killAfterWrites(1);
+  undo();
+  await mum.phone.start();
+  expect(mum.state.library.settings.activeSceneId).toBe(home.scene('Home'));
+});

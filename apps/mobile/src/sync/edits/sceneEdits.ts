@@ -7,6 +7,7 @@ import {
   liveScenes,
   sceneCards,
   sceneNameProblem,
+  type Op,
   type Scene,
 } from '@cardlark/protocol';
 import type { ChildParts } from '../childParts';
@@ -37,14 +38,13 @@ export function sceneEdits(parts: ChildParts): SceneEdits {
     return upsert.scene.id;
   }
 
-  function activate(sceneId: string | null): void {
-    if (sceneId !== null) sceneOf(sceneId);
-    queueLatest(parts, { op: 'scene.activate', sceneId });
-  }
-
   return {
     create: (name) => create(name, []),
-    activate,
+
+    activate(sceneId) {
+      if (sceneId !== null) sceneOf(sceneId);
+      queueLatest(parts, { op: 'scene.activate', sceneId });
+    },
 
     rename(id, typed) {
       const name = validName(typed, id);
@@ -69,8 +69,10 @@ export function sceneEdits(parts: ChildParts): SceneEdits {
       return () => {
         if (liveScene(ledger.library, id)) return;
         checkRoom();
-        queue(parts, [{ op: 'scene.upsert', scene: { id, name }, changed: [] }]);
-        if (wasActive && active() === successor) activate(id);
+        const revival: Op[] = [{ op: 'scene.upsert', scene: { id, name }, changed: [] }];
+        if (wasActive && active() === successor)
+          queueLatest(parts, { op: 'scene.activate', sceneId }, revival);
+        else queue(parts, revival);
       };
     },
 

@@ -6,6 +6,13 @@ import { targetOf } from './opTarget';
 
 export type Verdict = Exclude<SessionFrameOf<'ack' | 'nack'>, { reason: 'missing' }>;
 
+const HIDING_PLACES: readonly Op['op'][] = [
+  'card.delete',
+  'scene.delete',
+  'scene.cards',
+  'scene.activate',
+];
+
 export function queued(
   { ops: unsettled, mark }: Ledger,
   ops: readonly Op[],
@@ -13,11 +20,11 @@ export function queued(
 ): Entry {
   const lastId = unsettled[unsettled.length - 1]?.id ?? 0;
   const addOps = ops.map((op, index): PendingOp => {
-    // An unsettled edit hides what others have since done to its record, so the user has seen no
-    // more of that record than they had then.
-    const target = targetOf(op);
-    const hiding = unsettled.find((earlier) => targetOf(earlier.op) === target);
-    const baseVersion = hiding?.baseVersion ?? mark.libraryVersion;
+    const baseVersion = unsettled.reduce(
+      (base, earlier) =>
+        earlier.baseVersion < base && hides(earlier.op, op) ? earlier.baseVersion : base,
+      mark.libraryVersion
+    );
     return {
       id: lastId + 1 + index,
       op,
@@ -29,6 +36,18 @@ export function queued(
     };
   });
   return { addOps };
+}
+
+/**
+ * Whether an unsettled edit can be keeping off the screen something that `op` overrules. If so, the
+ * user has seen no more of it than they had when they made that edit.
+ */
+function hides(unsettled: Op, op: Op): boolean {
+  if (targetOf(unsettled) === targetOf(op)) return true;
+  if (op.op === 'scene.activate') return unsettled.op === 'scene.delete';
+  // A delete also overrules places in scenes and the active scene, which other records' edits hide.
+  const deletes = op.op === 'card.delete' || op.op === 'scene.delete';
+  return deletes && HIDING_PLACES.includes(unsettled.op);
 }
 
 export function sending(pending: PendingOp, seq: number): Entry {
@@ -61,6 +80,8 @@ export function abandoned(pending: PendingOp, { card }: OpOf<'card.upsert'>): En
 
 export function pulled({ ops, mark }: Ledger, page: SessionFrameOf<'changes'>): Entry {
   const libraryVersion = page.more ? mark.libraryVersion : page.upTo;
+  // No op goes before the first pull has ended, so what that reports is from an earlier pairing.
+  const lost = mark.hasRecords ? page.lost : [];
   return {
     records: page,
     mark: {
@@ -70,6 +91,6 @@ export function pulled({ ops, mark }: Ledger, page: SessionFrameOf<'changes'>): 
       otherCaregivers: page.caregivers,
     },
     dropOps: ops.filter(({ version }) => version !== null && version <= libraryVersion),
-    addNotices: page.lost.map((subject) => newNotice('conflict', subject, page.upTo)),
+    addNotices: lost.map((subject) => newNotice('conflict', subject, page.upTo)),
   };
 }

@@ -19,6 +19,8 @@ export class Downloads {
   private readonly receiver: MediaReceiver;
   private readonly gone = new Set<string>();
   private asked: string[] = [];
+  /** Asked for before the latest records came, so that a `gone` for them may be out of date. */
+  private askedEarlier = new Set<string>();
   private ranOutOfSpace = false;
   private run: { since: number; bytes: number } | null = null;
 
@@ -36,6 +38,7 @@ export class Downloads {
   /** New records can name a file that was gone. */
   recordsChanged(): void {
     this.gone.clear();
+    this.askedEarlier = new Set(this.asked);
     this.wake();
   }
 
@@ -46,8 +49,12 @@ export class Downloads {
   private async ask(): Promise<void> {
     const { demand, ledger, media, platform } = this.parts;
     const hashes = demand.next(ledger.records, FILES_AHEAD, this.gone);
-    if (hashes.length === 0) this.run = null;
-    if (hashes.length === 0 || dequal(hashes, this.asked)) return;
+    if (hashes.length === 0) {
+      this.run = null;
+      // A file that came another way never ends here.
+      this.asked = [];
+    }
+    if (dequal(hashes, this.asked)) return;
 
     if (this.ranOutOfSpace || !(await media.hasRoom(LIMITS.mediaBytes.image))) {
       this.ranOutOfSpace = false;
@@ -62,7 +69,8 @@ export class Downloads {
   private end(hash: string, outcome: TransferOutcome): void {
     const { demand, media, platform } = this.parts;
     this.asked = this.asked.filter((other) => other !== hash);
-    if (outcome === 'gone') this.gone.add(hash);
+    const outdated = this.askedEarlier.delete(hash);
+    if (outcome === 'gone' && !outdated) this.gone.add(hash);
     if (outcome === 'full') this.ranOutOfSpace = true;
     if (outcome === 'done' && this.run) {
       this.run.bytes += media.find(hash)?.size ?? 0;

@@ -39,12 +39,13 @@ export class Outbox {
   private nextReady(): PendingOp | undefined {
     const { ledger, store } = this.parts;
     const waiting = ledger.waiting();
-    const next = nextOp(waiting, ledger.acknowledged());
+    const device = ledger.acknowledged();
+    const next = nextOp(waiting, device);
     const ready = !next || next.seq !== null || this.outstanding(next).length === 0;
     const deviceFull = !ready && this.uploads.refused;
     if (deviceFull !== store.getState().deviceFull) store.setState({ deviceFull });
     if (ready) return next;
-    return deviceFull ? deleteThatMakesRoom(waiting) : undefined;
+    return deviceFull ? deleteThatMakesRoom(waiting, device) : undefined;
   }
 
   private mediaAhead(): string[][] {

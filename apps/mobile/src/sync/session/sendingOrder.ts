@@ -1,4 +1,4 @@
-import { liveScene, sceneCards, type Library, type Op } from '@cardlark/protocol';
+import { applyEdits, liveScene, sceneCards, type Library, type Op } from '@cardlark/protocol';
 import type { PendingOp } from '../../storage/pendingOps';
 import { targetOf } from '../ledger/opTarget';
 
@@ -16,10 +16,31 @@ export function nextOp(waiting: readonly PendingOp[], device: Library): PendingO
 }
 
 /** While the child's device is full, a delete that no earlier op needs can go ahead and make room. */
-export function deleteThatMakesRoom(waiting: readonly PendingOp[]): PendingOp | undefined {
+export function deleteThatMakesRoom(
+  waiting: readonly PendingOp[],
+  device: Library
+): PendingOp | undefined {
   return waiting.find(
-    (pending) => pending.op.op === 'card.delete' && firstStepTo(pending, waiting) === pending
+    (pending) =>
+      pending.op.op === 'card.delete' &&
+      firstStepTo(pending, waiting) === pending &&
+      !changesSuccessor(pending, waiting, device)
   );
+}
+
+/** Gone early, a scene's last card would keep that scene from taking over from a deleted one. */
+function changesSuccessor(
+  early: PendingOp,
+  waiting: readonly PendingOp[],
+  device: Library
+): boolean {
+  const activeAfter = (edits: readonly PendingOp[]): string | null =>
+    applyEdits(device, edits).settings.activeSceneId;
+  return waiting.some(({ id, op }, index) => {
+    if (id > early.id || op.op !== 'scene.delete') return false;
+    const upToHere = waiting.slice(0, index + 1);
+    return activeAfter(upToHere) !== activeAfter([early, ...upToHere]);
+  });
 }
 
 /** A swipe waits only until its scene exists on the child's device, and has its first cards. */

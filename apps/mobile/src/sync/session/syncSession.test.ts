@@ -1,7 +1,7 @@
 import { ScriptedChildLink } from '@cardlark/dev/radio/scriptedChildLink';
 import { World } from '@cardlark/dev/world/world';
 
-async function setUp() {
+async function setUp(fileDelayMs = null) {
   const world = new World();
   const { clock, crypto } = world;
   const picture = Buffer.from('a picture');
@@ -44,7 +44,8 @@ async function setUp() {
     ],
   });
   const phone = await world.addPhone('Mum');
-  await phone.start(link);
+  phone.fileDelayMs = fileDelayMs;
+  await clock.finish(phone.start(link));
   const child = await clock.finish(phone.pair({ code: link.code }));
   await clock.advance(1000);
   const sent = (type) => link.received.filter(({ t }) => t === type);
@@ -120,4 +121,62 @@ test("the last five taps are kept by this phone's clock, across a restart", asyn
   expect(reopened.store.getState().taps.map(({ cardId }) => cardId)).toEqual(
     ids.slice(1).reverse()
   );
+});
+
+describe('on a slow disk', () => {
+  async function withSound() {
+    const all = await setUp(() => 100);
+    const { link, phone, card, page } = all;
+    const bytes = Buffer.from('a sound');
+    const hash = Buffer.from(phone.hardware.crypto.sha256(bytes)).toString('hex');
+    const blob = {
+      t: 'blob',
+      hash,
+      kind: 'sound',
+      size: bytes.length,
+      offset: 0,
+      bytes: bytes.toString('base64'),
+    };
+    let version = 1;
+    const setSound = (sound) => {
+      link.script.pull = () => page(version, [{ ...card, sound }]);
+      link.push({ t: 'changed', version: ++version });
+    };
+    return { ...all, hash, blob, setSound };
+  }
+
+  test('a `gone` that newer records have overtaken does not end the fetching', async () => {
+    const { clock, link, child, sent, hash, blob, setSound } = await withSound();
+    link.script.want = () => [
+      { ...blob, bytes: '' },
+      { t: 'gone', hash },
+    ];
+    setSound(hash);
+    await clock.until(() => sent('want').length === 2, 1000);
+    link.script.want = () => [blob];
+    setSound(hash);
+    await clock.advance(5000);
+    expect(child.media.path(hash)).not.toBeNull();
+  });
+
+  test('a file that was asked for, came another way and was swept is asked for again', async () => {
+    const { clock, link, phone, child, hash, blob, setSound } = await withSound();
+    link.script.want = ({ items }) => (items.length > 0 ? [blob] : []);
+    child.draft.begin();
+    const attached = child.draft.attach(
+      'sound',
+      phone.scratch(child, 'sound', Buffer.from('a sound'))
+    );
+    await clock.advance(350);
+    setSound(hash);
+    await clock.finish(attached);
+    child.draft.discard();
+    setSound(null);
+    await clock.advance(5000);
+    expect(child.media.path(hash)).toBeNull();
+
+    setSound(hash);
+    await clock.advance(5000);
+    expect(child.media.path(hash)).not.toBeNull();
+  });
 });
