@@ -16,7 +16,7 @@ import { DeviceShelf } from './deviceShelf';
 import type { DeviceState } from './deviceState';
 import { PairingScreen } from './pairingScreen';
 import type { Peripheral } from './peripheral';
-import { serveCaregiver, type Host } from './serveCaregiver';
+import { serveCaregiver, type Host, type Ruling } from './serveCaregiver';
 
 const NEW_BEACON_MS = 15 * 60_000;
 const SWEEP_MS = 60_000;
@@ -25,9 +25,10 @@ const SWEEP_MS = 60_000;
 export class ChildDevice implements Host {
   readonly shelf: DeviceShelf;
   pairing: PairingScreen | null = null;
+  pageBytes = 8 * 1024;
 
   private readonly sessions = new Map<string, Channel>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Set<(ruling?: Ruling) => void>();
   private readonly timers = new Map<number, Cancel>();
   private beacon = '';
   private announced = 0;
@@ -43,6 +44,7 @@ export class ChildDevice implements Host {
   }
 
   start(): void {
+    this.shelf.halted = false;
     this.peripheral.start((pipe) => void this.admit(pipe));
     this.every(SWEEP_MS, () => this.shelf.sweep());
     this.every(NEW_BEACON_MS, () => {
@@ -53,13 +55,14 @@ export class ChildDevice implements Host {
 
   /** As when the app is killed: only `state` is left. */
   stop(): void {
+    this.shelf.halted = true;
     this.pairing = null;
     for (const cancel of this.timers.values()) cancel();
     this.peripheral.stop();
   }
 
-  /** Called after each durable write, and when the pairing screen changes. */
-  onChange(listener: () => void): Cancel {
+  /** Called after each durable write, and when the pairing screen changes. An op brings its ruling. */
+  onChange(listener: (ruling?: Ruling) => void): Cancel {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
@@ -81,8 +84,8 @@ export class ChildDevice implements Host {
     this.tellAll({ t: 'tap', ...tap });
   }
 
-  save(): void {
-    for (const listener of [...this.listeners]) listener();
+  save(ruling?: Ruling): void {
+    for (const listener of [...this.listeners]) listener(ruling);
     if (this.announced === this.state.version) return;
     this.announced = this.state.version;
     this.tellAll({ t: 'changed', version: this.announced });

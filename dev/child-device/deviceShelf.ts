@@ -16,6 +16,8 @@ const KEEP_LOOSE_MS = 10 * 60_000;
 /** The pictures and sounds on a child's device. */
 export class DeviceShelf implements MediaShelf {
   capacity = Infinity;
+  /** While the app is killed. A last piece that was just written then stays in its part file. */
+  halted = false;
   private readonly looseSince = new Map<string, number>();
   private readonly namedBy = new WeakMap<Library['cards'], Set<string>>();
 
@@ -85,6 +87,7 @@ export class DeviceShelf implements MediaShelf {
   }
 
   async finishPart({ hash, kind }: MediaItem): Promise<boolean> {
+    if (this.halted) throw new Error('The app was killed');
     const bytes = this.state.parts.get(hash);
     this.state.parts.delete(hash);
     if (bytes && bytesToHex(this.crypto.sha256(bytes)) === hash)

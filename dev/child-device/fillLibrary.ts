@@ -35,6 +35,7 @@ export function fillLibrary(
       updatedAt,
       updatedBy: state.id,
       deleted: false,
+      place: state.library.cards.size,
     };
     storePatch(state, { cards: [card] });
     for (const name of scenes) places.set(name, [...(places.get(name) ?? []), card.id]);

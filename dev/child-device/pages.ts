@@ -2,13 +2,12 @@ import type { SessionFrameOf } from '@cardlark/protocol';
 import type { DeviceState } from './deviceState';
 import { distinct } from './referee';
 
-const PAGE_BYTES = 8 * 1024;
-
-/** The answer to a caregiver's `pull`. A page ends at the first version boundary past 8 KiB. */
+/** The answer to a caregiver's `pull`. A page ends at the first version boundary past its size. */
 export function pageOfChanges(
   state: DeviceState,
   who: string,
-  since: number
+  since: number,
+  pageBytes: number
 ): SessionFrameOf<'changes'> {
   const { cards, scenes, settings } = state.library;
   const keys: string[] = [];
@@ -16,7 +15,7 @@ export function pageOfChanges(
   state.recordVersions.forEach((version, key) => {
     if (version <= since) return;
     if (key !== 'settings') total++;
-    more = bytes > PAGE_BYTES && version > lastVersion;
+    more = bytes > pageBytes && version > lastVersion;
     if (more) return;
     keys.push(key);
     bytes += JSON.stringify(cards.get(key) ?? scenes.get(key) ?? settings).length;

@@ -7,16 +7,23 @@ import {
   type SessionFrameOf,
 } from '@cardlark/protocol';
 import type { DeviceShelf } from './deviceShelf';
-import type { DeviceState } from './deviceState';
+import type { DeviceState, Reply } from './deviceState';
 import { pageOfChanges } from './pages';
 import { referee } from './referee';
+
+export interface Ruling {
+  readonly who: string;
+  readonly frame: SessionFrameOf<'op'>;
+  readonly reply: Reply;
+}
 
 export interface Host {
   readonly state: DeviceState;
   readonly shelf: DeviceShelf;
   readonly clock: Clock;
+  readonly pageBytes: number;
   /** Makes a change to `state` durable, and tells the connected phones of a new version. */
-  save(): void;
+  save(ruling?: Ruling): void;
   forgetCaregiver(id: string): void;
 }
 
@@ -41,11 +48,11 @@ export function serveCaregiver(session: Session, who: string, host: Host): void 
     switch (frame.t) {
       case 'op': {
         const reply = referee(state, who, frame, clock.now());
-        host.save();
+        host.save({ who, frame, reply });
         return void session.send(reply);
       }
       case 'pull':
-        return void session.send(pageOfChanges(state, who, frame.since));
+        return void session.send(pageOfChanges(state, who, frame.since, host.pageBytes));
       case 'offer':
       case 'blob':
         return receiver.receive(frame);

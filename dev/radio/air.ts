@@ -22,7 +22,7 @@ export class Air {
   readonly stations = new Map<string, Station>();
   readonly links = new Set<AirLink>();
   /** Hears every packet that is written or notified, as a bystander could. */
-  readonly packets = new Listeners<{ from: string; packet: Uint8Array }>();
+  readonly packets = new Listeners<{ from: string; packet: Uint8Array; link: AirLink }>();
   /** Set to lose, repeat, reorder or damage packets. */
   interference: AirLinkOptions['carry'] | null = null;
 
@@ -74,7 +74,8 @@ export class Air {
       names: { phone, child: station.name },
       profile: this.profile,
       supervisionMs: SUPERVISION_MS[os],
-      onWrite: ({ names }, from, packet) => this.packets.emit({ from: names[from], packet }),
+      onWrite: (over, from, packet) =>
+        this.packets.emit({ from: over.names[from], packet, link: over }),
       carry: (over, from, packet) => this.interference?.(over, from, packet) ?? [packet],
       onEnd: (ended) => this.links.delete(ended),
     });

@@ -4,12 +4,15 @@ import type { MemoryDisk } from './memoryDisk';
 const PAGE_BYTES = 4096;
 /** Even a change that frees pages has to be logged first. */
 const LOG_BYTES = 2 * PAGE_BYTES;
+/** With this much room the limit stays as it is, since setting it is slow. */
+const AMPLE_PAGES = 2 ** 18;
 const CONNECTION_PRAGMAS = ['journal_mode', 'synchronous', 'fullfsync', 'foreign_keys'];
 
 /** Real SQLite in memory, held to the room that is left on the disk. */
 export class SqliteFile {
   private database: Database;
   private readonly prepared = new Map<string, Statement>();
+  private maxPages: number | null = null;
 
   constructor(
     private readonly sqlJs: SqlJsStatic,
@@ -40,7 +43,9 @@ export class SqliteFile {
   transaction(work: () => void): void {
     if (this.disk.free < LOG_BYTES) throw new Error('database or disk is full');
     const room = this.disk.databaseBytes + this.disk.free;
-    this.run(`PRAGMA max_page_count = ${Math.floor(room / PAGE_BYTES)}`);
+    const maxPages = Math.min(AMPLE_PAGES, Math.floor(room / PAGE_BYTES));
+    if (maxPages !== this.maxPages) this.run(`PRAGMA max_page_count = ${maxPages}`);
+    this.maxPages = maxPages;
     this.run('BEGIN EXCLUSIVE');
     try {
       work();
@@ -60,6 +65,7 @@ export class SqliteFile {
   /** Gives the file's bytes. sql.js closes the connection to do so, and opens one with defaults. */
   reconnect(): Uint8Array {
     this.prepared.clear();
+    this.maxPages = null;
     return this.database.export();
   }
 
@@ -78,6 +84,7 @@ export class SqliteFile {
 
   close(): void {
     this.prepared.clear();
+    this.maxPages = null;
     this.database.close();
   }
 

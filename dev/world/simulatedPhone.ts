@@ -8,6 +8,7 @@ import type { PhoneBluetooth } from '../radio/phoneBluetooth';
 import type { Launch } from '../stand-ins/launch';
 import type { PhoneHardware } from '../stand-ins/phoneHardware';
 import type { SkewedClock } from '../stand-ins/simulatedClock';
+import { slowFiles } from './slowFiles';
 
 export interface NewCard {
   readonly label: string;
@@ -20,6 +21,8 @@ export interface NewCard {
 export class SimulatedPhone {
   launch!: Launch;
   app!: Companion;
+  /** How long each call on the files takes. Once it is set, such calls need the clock to run. */
+  fileDelayMs: (() => number) | null = null;
 
   constructor(
     readonly hardware: PhoneHardware,
@@ -34,8 +37,12 @@ export class SimulatedPhone {
   /** Kills the app first, if it is running. */
   async start(link?: ChildLink): Promise<void> {
     this.launch = this.hardware.launch();
+    const { platform, app } = this.launch;
+    const files = this.fileDelayMs
+      ? slowFiles(platform.files, this.clock, this.fileDelayMs)
+      : platform.files;
     this.app = await openCompanion(
-      { ...this.launch.platform, radio: simulatedRadio(this.bluetooth, this.launch.app) },
+      { ...platform, files, radio: simulatedRadio(this.bluetooth, app) },
       link
     );
   }
