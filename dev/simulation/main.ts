@@ -8,6 +8,7 @@ import type { RunResult } from './run';
 
 const HISTORIES_SHOWN = 3;
 const HISTORY_LINES = 25;
+const PROGRESS_EVERY = 500;
 
 const { values } = parseArgs({
   options: {
@@ -31,11 +32,13 @@ if (!options.success) {
 const { seed: first, runs, workers } = options.data;
 const totals: Counts = {};
 let next = first;
+let done = 0;
 let failed = 0;
 
 function record({ seed, counts, failure }: RunResult): void {
   const all = failure ? { ...counts, [`broken: ${failure.check}`]: 1 } : counts;
   for (const [name, count] of Object.entries(all)) totals[name] = (totals[name] ?? 0) + count;
+  if (++done % PROGRESS_EVERY === 0) console.log(`${done} of ${runs} runs`);
   if (!failure) return;
   if (++failed > HISTORIES_SHOWN) console.log(`Seed ${seed} broke "${failure.check}"`);
   else console.log(describeFailure(seed, failure, runs === 1 ? Infinity : HISTORY_LINES));

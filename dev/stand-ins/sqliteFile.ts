@@ -66,7 +66,10 @@ export class SqliteFile {
   reconnect(): Uint8Array {
     this.prepared.clear();
     this.maxPages = null;
-    return this.database.export();
+    const bytes = this.database.export();
+    // Nothing else opens the file, so each write is spared a look for others' changes.
+    this.run('PRAGMA locking_mode = EXCLUSIVE');
+    return bytes;
   }
 
   snapshot(): Uint8Array {
