@@ -1,3 +1,4 @@
 export { logoColours, type Colour, type Tone } from './palettes';
 export * from './tokens';
+export * from './useCramped';
 export * from './useTheme';

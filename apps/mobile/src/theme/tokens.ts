@@ -8,7 +8,7 @@ export const size = {
   icon: 24,
   smallIcon: 18,
   column: 560,
-  tallScreen: 800,
+  tallScreen: 760,
 } as const;
 export const timing = { quick: 150, normal: 250 } as const;
 

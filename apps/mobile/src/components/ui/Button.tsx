@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { radius, size as sizes, space, themedStyles, useTheme, type Colour } from '../../theme';
+import {
+  radius,
+  size as sizes,
+  space,
+  themedStyles,
+  useCramped,
+  useTheme,
+  type Colour,
+} from '../../theme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
@@ -41,6 +49,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
+  const cramped = useCramped();
   const ink = INK[variant];
   return (
     <Touchable
@@ -58,7 +67,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />
       ) : (
-        icon && <Icon name={icon} colour={ink} size={20} />
+        icon && !cramped && <Icon name={icon} colour={ink} size={20} />
       )}
       <Text variant="strong" colour={ink} centred>
         {title}
@@ -71,6 +80,19 @@ export function IconButton({ title, icon, onPress }: Required<Action>): ReactNod
   return (
     <Touchable aria-label={title} onPress={() => onPress()} style={useStyles().iconButton}>
       <Icon name={icon} />
+    </Touchable>
+  );
+}
+
+/** An icon over its title, for a bar of places to go. */
+export function BarButton({ title, icon, onPress }: Required<Action>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={[styles.iconButton, styles.grow]}>
+      <Icon name={icon} colour="primary" />
+      <Text variant="label" colour="primary" centred>
+        {title}
+      </Text>
     </Touchable>
   );
 }

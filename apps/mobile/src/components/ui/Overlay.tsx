@@ -10,19 +10,28 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-/** Covers the screen for as long as it is mounted. With `firm`, a tap outside does not close it. */
+interface OverlayOptions {
+  /** A tap outside does not close it. */
+  firm?: boolean;
+  /** Another overlay lies on top of this one. */
+  covered?: boolean;
+}
+
+/** Covers the screen for as long as it is mounted. */
 export function Overlay({
   title,
   onClose,
   firm,
+  covered,
   children,
-}: OverlayProps & { firm?: boolean }): ReactNode {
+}: OverlayProps & OverlayOptions): ReactNode {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>

@@ -30,7 +30,7 @@ export function Row({
   return (
     <Touchable {...props} style={[styles.row, style]}>
       {leading}
-      <Stack fill gap="none">
+      <Stack gap="none" style={styles.texts}>
         <Text variant="strong" colour={colour}>
           {title}
         </Text>
@@ -94,6 +94,7 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
   },
+  texts: { flexGrow: 1, flexShrink: 1 },
   middle: { flex: 1 },
   mark: {
     width: 26,

@@ -31,6 +31,7 @@ export function Screen({ header, top, footer, list, children }: ScreenProps): Re
         <View style={[styles.column, styles.list]}>{children}</View>
       ) : (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >

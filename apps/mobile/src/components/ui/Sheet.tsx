@@ -18,6 +18,8 @@ interface SheetProps<Item> extends Omit<OverlayProps, 'children'> {
   top?: ReactNode;
   empty?: ReactElement;
   footer?: ReactNode;
+  /** A dialog over the sheet has to be inside it, or iOS does not show it. */
+  dialog?: ReactNode;
 }
 
 /** The library's own handle has English texts for screen readers. */
@@ -34,12 +36,13 @@ export function Sheet<Item extends { id: string }>({
   top,
   empty,
   footer,
+  dialog,
 }: SheetProps<Item>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} onClose={onClose} covered={Boolean(dialog)}>
       <BottomSheet
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
@@ -71,6 +74,7 @@ export function Sheet<Item extends { id: string }>({
         />
         <View style={[styles.inset, { marginBottom: insets.bottom }]}>{footer}</View>
       </BottomSheet>
+      {dialog}
     </Overlay>
   );
 }

@@ -1,19 +1,12 @@
-import { useCallback, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
-import DraggableFlatList, {
-  type DraggableFlatListProps,
-  type RenderItemParams,
-} from 'react-native-draggable-flatlist';
-import type { FlatList } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { space } from '../../theme';
 import type { MenuItem } from './Dialog';
 import { MOVES, type Sorting } from './SortableRow';
 
 type Move = (id: string, to: number) => void;
-
-/** Past the distance at which a list starts to scroll, so that scrolling never becomes a drag. */
-const DRAG_FROM = 12;
 
 export interface SortableRowProps {
   id: string;
@@ -30,7 +23,7 @@ interface SortableListProps {
 }
 
 export function SortableList({ ids, Row, onMove, onOptions, empty }: SortableListProps): ReactNode {
-  const list = useRef<FlatList<string>>(null);
+  const dragging = useDragging((from, to) => onMove(ids[from] ?? '', to));
   const renderItem = useCallback(
     ({ item: id, drag, isActive, getIndex }: RenderItemParams<string>) => {
       const moveBy = (places: number): void => onMove(id, (getIndex() ?? 0) + places);
@@ -44,25 +37,12 @@ export function SortableList({ ids, Row, onMove, onOptions, empty }: SortableLis
     [Row, onMove, onOptions]
   );
 
-  // The library measures rows against its frame, which in a browser changes with scrolling. Against
-  // the scrolled content, they measure the same everywhere.
-  const measureAgainstContent: DraggableFlatListProps<string>['onContainerLayout'] = ({
-    containerRef,
-  }) => {
-    const scroller = list.current?.getNativeScrollRef() as
-      (ScrollView & { getInnerViewRef(): unknown }) | null;
-    Object.assign(containerRef, { current: scroller?.getInnerViewRef() ?? containerRef.current });
-  };
-
   return (
     <DraggableFlatList
-      ref={list}
+      {...dragging}
       data={ids}
       keyExtractor={String}
       renderItem={renderItem}
-      onDragEnd={({ from, to }) => onMove(ids[from] ?? '', to)}
-      onContainerLayout={measureAgainstContent}
-      activationDistance={DRAG_FROM}
       windowSize={7}
       ListEmptyComponent={empty}
       containerStyle={styles.list}

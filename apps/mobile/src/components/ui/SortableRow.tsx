@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { size, space, themedStyles } from '../../theme';
+import { size, space, themedStyles, useCramped } from '../../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Panel } from './Panel';
@@ -27,7 +27,7 @@ export function SortableRow({ sorting, ...row }: RowProps & { sorting: Sorting }
     <Panel flush testID="sortable-row" style={[styles.row, sorting.lifted && styles.lifted]}>
       <RowWithButtons
         {...row}
-        style={styles.body}
+        style={[styles.body, useCramped() && styles.stacked]}
         accessibilityActions={MOVES.map(({ key, places }) => ({
           name: String(places),
           label: t(key),
@@ -60,6 +60,7 @@ const useStyles = themedStyles(({ colours, shadows }) => ({
   row: { marginVertical: space.xs },
   lifted: { borderColor: colours.primary, boxShadow: shadows.raised },
   body: { paddingHorizontal: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs },
   handle: {
     width: size.touch,
     alignSelf: 'stretch',

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space, themedStyles, useTheme } from '../../theme';
+import { size, space, themedStyles, useCramped, useTheme } from '../../theme';
 import { TintedArea, TONE_ICONS } from './Banner';
 import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
@@ -41,7 +41,7 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
       tone={tone}
       style={[useStyles().toast, { borderStartColor: useTheme().tones[tone].ink }]}
     >
-      <Icon name={TONE_ICONS[tone]} tone={tone} size={20} />
+      {!useCramped() && <Icon name={TONE_ICONS[tone]} tone={tone} size={20} />}
       <Stack fill wrap spread gap="xs">
         <LiveText urgent variant="label">
           {text}

@@ -1,6 +1,6 @@
 export { Badge } from './Badge';
 export { Banner, TintedArea } from './Banner';
-export { Button, IconButton, type Action } from './Button';
+export { BarButton, Button, IconButton, type Action } from './Button';
 export { Dialog, Menu } from './Dialog';
 export { Direction, useRightToLeft } from './Direction';
 export { EmptyState } from './EmptyState';

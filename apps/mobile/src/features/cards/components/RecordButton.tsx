@@ -24,6 +24,8 @@ export function RecordButton({
     <Touchable
       onPressIn={start}
       onPressOut={stop}
+      // Without this, the web renderer reports nothing at all of a very quick tap.
+      onPress={stop}
       cancelable={false}
       pressRetentionOffset={DRIFT}
       accessibilityActions={[

@@ -3,15 +3,13 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Banner, Button, ProgressBar, Stack, Text } from '../../../components/ui';
+import { size } from '../../../theme';
 import { CardPicture } from '../../shared/components/CardPicture';
 import { DeniedBanner } from '../../shared/components/PermissionBanners';
 import { usePermission } from '../../shared/hooks/usePermission';
 import { usePlay } from '../../shared/hooks/usePlay';
 import type { Recorder } from '../hooks/useRecorder';
 import { RecordButton } from './RecordButton';
-
-/** Of the screen's height. It brings the button down to where a thumb rests. */
-const PICTURE_SHARE = 0.26;
 
 interface SoundRecorderProps {
   image: string | undefined;
@@ -31,7 +29,10 @@ export function SoundRecorder({ image, take, recorder }: SoundRecorderProps): Re
   return (
     <>
       <Stack centred>
-        <CardPicture hash={image} width={useWindowDimensions().height * PICTURE_SHARE} />
+        <CardPicture
+          hash={image}
+          width={useWindowDimensions().height < size.tallScreen ? 110 : 220}
+        />
         <Text role="heading" variant="title" centred>
           {t('recorder.title')}
         </Text>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, showToast, Stack, Text, TextField } from '../../../components/ui';
 import type { Draft } from '../../../sync/types';
+import { useCramped } from '../../../theme';
 import { SceneChecklist } from '../../scenes/components/SceneChecklist';
 import { CardPicture } from '../../shared/components/CardPicture';
 import { useApp } from '../../shared/hooks/useApp';
@@ -49,6 +50,8 @@ export function DoneStep({ draft }: { draft: Draft }): ReactNode {
     });
   }
 
+  // With large text, a fixed footer and the keyboard together would hide the field.
+  const cramped = useCramped();
   const footer = (
     <Stack wrap gap="sm">
       <Button
@@ -62,7 +65,7 @@ export function DoneStep({ draft }: { draft: Draft }): ReactNode {
     </Stack>
   );
   return (
-    <WizardStep step="done" footer={footer}>
+    <WizardStep step="done" footer={!cramped && footer}>
       <Stack row>
         <CardPicture hash={draft.image ?? undefined} width={72} />
         <Stack fill gap="xs">
@@ -81,6 +84,7 @@ export function DoneStep({ draft }: { draft: Draft }): ReactNode {
         hint={duplicateHint(label)}
       />
       <SceneChecklist sceneIds={sceneIds} onChange={tick} />
+      {cramped && footer}
     </WizardStep>
   );
 }

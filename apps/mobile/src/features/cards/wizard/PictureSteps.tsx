@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, EmptyState, Stack, Text } from '../../../components/ui';
 import type { Draft } from '../../../sync/types';
+import { useCramped } from '../../../theme';
 import { Picture } from '../../shared/components/CardPicture';
 import { useChild, useMediaPath } from '../../shared/hooks/useChild';
 import { useSubmit } from '../../shared/hooks/useSubmit';
@@ -16,6 +17,7 @@ export function PictureSteps({ draft }: { draft: Draft }): ReactNode {
   const child = useChild();
   const photos = usePhotos();
   const goTo = useGoToStep();
+  const cramped = useCramped();
   const shown = useMediaPath(draft.image) ?? draft.photo;
 
   const crop = useSubmit(async (photo: string | null) => {
@@ -49,7 +51,11 @@ export function PictureSteps({ draft }: { draft: Draft }): ReactNode {
         {shown ? (
           <Picture path={shown} width={260} />
         ) : (
-          <EmptyState icon="camera" title={t('photo.title')} text={t('photo.hint')} />
+          <EmptyState
+            icon="camera"
+            title={t('photo.title')}
+            text={cramped ? undefined : t('photo.hint')}
+          />
         )}
         {!picking && (
           <Text colour="secondary" centred>

@@ -53,15 +53,15 @@ export function ChildPicker({ onClose }: { onClose: () => void }): ReactNode {
       )}
       empty={<EmptyState icon="search" title={t('common.noMatch', { query })} />}
       footer={
-        <>
-          <Button
-            variant="outline"
-            icon="plus"
-            title={t('children.pairAnother')}
-            onPress={pairAnother}
-          />
-          {managed && <ChildDialog child={managed} start="menu" onClose={() => setManaged(null)} />}
-        </>
+        <Button
+          variant="outline"
+          icon="plus"
+          title={t('children.pairAnother')}
+          onPress={pairAnother}
+        />
+      }
+      dialog={
+        managed && <ChildDialog child={managed} start="menu" onClose={() => setManaged(null)} />
       }
     />
   );

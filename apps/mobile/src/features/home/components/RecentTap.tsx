@@ -1,21 +1,20 @@
-import type { Tap } from '@cardlark/protocol';
+import { LIMITS, type Tap } from '@cardlark/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconTile, showToast, Text, Touchable } from '../../../components/ui';
 import { timeAgo } from '../../../localization/times';
-import { space } from '../../../theme';
+import { size, space } from '../../../theme';
 import { CardPicture } from '../../shared/components/CardPicture';
 import { useChildState, useMediaPath } from '../../shared/hooks/useChild';
 import { usePlay } from '../../shared/hooks/usePlay';
 import { TickingText } from './TickingText';
 
-const WIDTH = 71;
-const PICTURE = 63;
-
 export function RecentTap({ tap, greyed }: { tap: Tap; greyed: boolean }): ReactNode {
   const { t, i18n } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const share = (Math.min(width, size.column) - 2 * space.lg) / LIMITS.recentTaps;
+  const side = share - space.sm;
   const record = useChildState(({ library }) => library.cards.get(tap.cardId));
   const card = record?.deleted ? undefined : record;
   const sound = useMediaPath(card?.sound);
@@ -30,13 +29,13 @@ export function RecentTap({ tap, greyed }: { tap: Tap; greyed: boolean }): React
     <Touchable
       testID="recent-tap"
       onPress={press}
-      style={[styles.tap, { width: WIDTH * Math.max(1, fontScale) }]}
+      style={[styles.tap, { width: share * Math.max(1, fontScale) }]}
     >
       <View style={[styles.picture, greyed && styles.greyed]}>
         {record?.deleted ? (
-          <IconTile name="trash" tone="neutral" size={PICTURE} />
+          <IconTile name="trash" tone="neutral" size={side} />
         ) : (
-          <CardPicture hash={card?.image} width={PICTURE} />
+          <CardPicture hash={card?.image} width={side} />
         )}
       </View>
       <Text variant="label" colour={greyed ? 'hint' : 'text'} centred numberOfLines={1}>

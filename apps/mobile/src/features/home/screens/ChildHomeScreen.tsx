@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Screen, Stack } from '../../../components/ui';
+import { BarButton, Button, Header, Screen, Stack } from '../../../components/ui';
+import { useCramped } from '../../../theme';
 import { useNewCard } from '../../cards/hooks/useNewCard';
 import { ChildSwitcher } from '../../children/components/ChildSwitcher';
 import { SceneSwitcher } from '../../scenes/components/SceneSwitcher';
@@ -24,28 +25,24 @@ export function ChildHomeScreen(): ReactNode {
       <ChildSwitcher />
     </Header>
   );
+  const places = [
+    { icon: 'photos', title: t('library.title'), onPress: () => navigation.navigate('Library') },
+    { icon: 'scenes', title: t('scenes.title'), onPress: () => navigation.navigate('Scenes') },
+  ] as const;
+  const cramped = useCramped();
+  const footer = (
+    <Stack wrap>
+      {!cramped && places.map((place) => <BarButton key={place.icon} {...place} />)}
+      <Button grow {...useNewCard()} />
+    </Stack>
+  );
   return (
-    <Screen header={header} footer={<Button {...useNewCard()} />}>
+    <Screen header={header} footer={footer}>
       <StatusStrip />
       <HomeBanners />
       <RecentTaps />
       <SceneSwitcher />
-      <Stack wrap>
-        <Button
-          grow
-          variant="outline"
-          icon="photos"
-          title={t('library.title')}
-          onPress={() => navigation.navigate('Library')}
-        />
-        <Button
-          grow
-          variant="outline"
-          icon="scenes"
-          title={t('scenes.title')}
-          onPress={() => navigation.navigate('Scenes')}
-        />
-      </Stack>
+      {cramped && places.map((place) => <Button key={place.icon} variant="outline" {...place} />)}
     </Screen>
   );
 }

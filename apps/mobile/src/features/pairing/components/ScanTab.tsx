@@ -16,14 +16,14 @@ export function ScanTab({
   const styles = useStyles();
   return (
     <>
-      <Text colour="secondary" centred>
-        {t('pairing.scanHint')}
-      </Text>
       <View style={styles.camera}>
         {live && <QrView {...view} />}
         <View style={styles.target} />
       </View>
       {status}
+      <Text colour="secondary" centred>
+        {t('pairing.scanHint')}
+      </Text>
     </>
   );
 }

@@ -39,6 +39,7 @@ export function InitialSyncScreen({ navigation }: ScreenProps<'InitialSync'>): R
     if (done) navigation.popToTop();
   }, [done, navigation]);
 
+  const moving = !away && !phoneFull;
   const leave = hasRecords
     ? { title: t('common.continue') }
     : ({ title: t('firstSync.later'), variant: 'plain' } as const);
@@ -48,6 +49,8 @@ export function InitialSyncScreen({ navigation }: ScreenProps<'InitialSync'>): R
       footer={<Button {...leave} onPress={navigation.popToTop} />}
     >
       <BluetoothBanner />
+      {phoneFull && <Banner text={t('status.phoneFull')} />}
+      {away && <Banner icon="away" text={t('firstSync.away')} />}
       <EmptyState
         icon="photos"
         title={t('firstSync.heading', { child })}
@@ -58,15 +61,13 @@ export function InitialSyncScreen({ navigation }: ScreenProps<'InitialSync'>): R
         <Text variant="strong" centred>
           {total === 0 ? t('firstSync.starting') : t('firstSync.items', { received, total })}
         </Text>
-        {secondsLeft !== null && !away && !phoneFull && (
+        {secondsLeft !== null && moving && (
           <Text colour="secondary" centred>
             {t('firstSync.timeLeft', { time: duration(i18n, secondsLeft) })}
           </Text>
         )}
       </Panel>
-      {phoneFull && <Banner text={t('status.phoneFull')} />}
-      {away && <Banner icon="away" text={t('firstSync.away')} />}
-      {hasRecords && <Banner tone="brand" text={t('firstSync.goOn')} />}
+      {hasRecords && moving && <Banner tone="brand" text={t('firstSync.goOn')} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -48,10 +48,16 @@ export function SceneCarousel({
     [dragged, onChoose]
   );
 
+  // A browser scrolls a tile into view when the keyboard reaches it, on top of our own sliding.
+  const frame = useRef<View & { scrollLeft?: number }>(null);
+  useEffect(() => {
+    if (frame.current?.scrollLeft) frame.current.scrollLeft = 0;
+  }, [nearest]);
+
   const first = Math.max(0, Math.min(nearest, ids.length - 1) - NEIGHBOURS);
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View testID="scene-carousel" collapsable={false} style={styles.window}>
+      <View ref={frame} testID="scene-carousel" collapsable={false} style={styles.window}>
         <Animated.View
           style={[
             styles.track,

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Direction } from '../../../components/ui';
 import { radius, space, themedStyles } from '../../../theme';
 import { CardPicture } from '../../shared/components/CardPicture';
 import { useSceneCards } from '../hooks/useSceneCards';
@@ -12,7 +13,7 @@ interface MosaicProps {
   small?: boolean;
 }
 
-/** A scene's first pictures. */
+/** A scene's first pictures, laid out as on the child's device. */
 export const Mosaic = memo(function Mosaic({
   sceneId,
   columns = 2,
@@ -25,7 +26,7 @@ export const Mosaic = memo(function Mosaic({
   );
   const gap = small ? 2 : space.xs + 2;
   return (
-    <View aria-hidden style={[{ gap }, small && styles.thumbnail]}>
+    <Direction way="ltr" aria-hidden style={[{ gap }, small && styles.thumbnail]}>
       {Array.from({ length: rows }, (_, row) => (
         <View key={row} style={[styles.row, { gap }]}>
           {Array.from({ length: columns }, (_, column) => {
@@ -38,7 +39,7 @@ export const Mosaic = memo(function Mosaic({
           })}
         </View>
       ))}
-    </View>
+    </Direction>
   );
 });
 

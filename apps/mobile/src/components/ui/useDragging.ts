@@ -1,0 +1,72 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import type { ScrollView } from 'react-native';
+import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+
+type ListProps = Partial<DraggableFlatListProps<string>>;
+type DragValues = Parameters<NonNullable<ListProps['onAnimValInit']>>[0];
+
+/** Past the distance at which a list starts to scroll, so that scrolling never becomes a drag. */
+const DRAG_FROM = 12;
+/** A row that is held this near an edge scrolls the list, at up to so many points a frame. */
+const EDGE = { points: 48, speed: 10 };
+/** The move is stored when the row has settled, so that has to be quick. */
+const SETTLING = { mass: 0.2, stiffness: 600, damping: 22, energyThreshold: 1e-3 };
+
+/** The props that make the draggable list drop a row only where it was put. */
+export function useDragging(
+  onDrop: (from: number, to: number) => void
+): ListProps & { ref: RefObject<FlatList<string> | null> } {
+  const ref = useRef<FlatList<string>>(null);
+  const values = useRef<DragValues>(null);
+  const frame = useRef(0);
+  const stopScrolling = (): void => cancelAnimationFrame(frame.current);
+  useEffect(() => stopScrolling, []);
+
+  function keepScrolling(): void {
+    stopScrolling();
+    frame.current = requestAnimationFrame(keepScrolling);
+    const step = values.current ? scrollStep(values.current) : 0;
+    if (values.current && step !== 0)
+      ref.current?.scrollToOffset({
+        offset: values.current.scrollOffset.value + step,
+        animated: false,
+      });
+  }
+
+  return {
+    ref,
+    activationDistance: DRAG_FROM,
+    animationConfig: SETTLING,
+    // The library's own scrolling starts at the mere touch of a handle, which moves that row.
+    autoscrollThreshold: -1,
+    onAnimValInit: (all) => (values.current = all),
+    onDragBegin: keepScrolling,
+    onRelease: stopScrolling,
+    onDragEnd({ from, to }) {
+      if (values.current?.touchTranslate.value) onDrop(from, to);
+    },
+    // The library measures rows against its frame, which in a browser changes with scrolling.
+    // Against the scrolled content, they measure the same everywhere.
+    onContainerLayout({ containerRef }) {
+      const scroller = ref.current?.getNativeScrollRef() as
+        (ScrollView & { getInnerViewRef(): unknown }) | null;
+      Object.assign(containerRef, { current: scroller?.getInnerViewRef() ?? containerRef.current });
+    },
+  };
+}
+
+/** Only towards the edge that the finger has moved to. */
+function scrollStep({
+  isDraggingCell,
+  touchTranslate,
+  hoverOffset,
+  scrollOffset,
+  containerSize,
+  activeCellSize,
+}: DragValues): number {
+  const way = isDraggingCell.value ? Math.sign(touchTranslate.value) : 0;
+  const above = hoverOffset.value - scrollOffset.value;
+  const gap = way < 0 ? above : containerSize.value - activeCellSize.value - above;
+  return way * Math.round(EDGE.speed * Math.max(0, Math.min(1, 1 - gap / EDGE.points)));
+}
