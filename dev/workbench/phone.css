@@ -34,3 +34,9 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* On a phone a covered screen keeps its layout. Without one, a list would mount all of its rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -2,9 +2,10 @@ import { CARD_COLUMNS, liveScene, shownCards, type Card, type Library } from '@c
 import { base64 } from '@scure/base';
 import { memo, type ReactNode } from 'react';
 import type { ChildDevice } from '../../child-device/childDevice';
+import { speaker } from '../../stand-ins/browser/speaker';
 
-function address(device: ChildDevice, hash: string): string {
-  return `data:application/octet-stream;base64,${base64.encode(device.state.files.get(hash)?.bytes ?? new Uint8Array())}`;
+function fileOf({ state }: ChildDevice, hash: string): Uint8Array {
+  return state.files.get(hash)?.bytes ?? new Uint8Array();
 }
 
 const CardButton = memo(function CardButton({
@@ -16,11 +17,15 @@ const CardButton = memo(function CardButton({
 }): ReactNode {
   function tap(): void {
     device.tap(card.id);
-    if (card.sound) void new Audio(address(device, card.sound)).play();
+    if (card.sound) void speaker(fileOf(device, card.sound), () => undefined);
   }
   return (
     <button onClick={tap}>
-      <img src={address(device, card.image)} alt="" loading="lazy" />
+      <img
+        src={`data:image/jpeg;base64,${base64.encode(fileOf(device, card.image))}`}
+        alt=""
+        loading="lazy"
+      />
       {card.label}
     </button>
   );

@@ -5,6 +5,8 @@ import type { LibraryPlan } from '../samples/libraries';
 import type { Workbench } from './workbench';
 
 const PACKETS_KEPT = 10_000;
+/** Like a person, `pair` waits a little for the pictures and then goes on without them. */
+const PATIENCE_MS = 5000;
 
 /** How scripts drive the page. Outside checks rely on these names. */
 export interface ScriptApi {
@@ -55,6 +57,11 @@ export function scriptApi(opening: Promise<Workbench>): ScriptApi {
       const child = pairing.kind === 'new' ? await pairing.join(seat.name) : pairing.child;
       device.hideCode();
       await until(() => child.store.getState().hasRecords);
+      const giveUpAt = performance.now() + PATIENCE_MS;
+      await until(() => {
+        const { received, total } = child.media.progress();
+        return received === total || performance.now() > giveUpAt;
+      });
     },
 
     async tap(child, label) {
