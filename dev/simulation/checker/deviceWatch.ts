@@ -55,7 +55,7 @@ export class DeviceWatch {
     const { library, version, name } = this.device.state;
     const who = this.phoneNames.get(ruling.who) ?? ruling.who;
     const op = `${who}'s ${frame.op} ${carrierOf(frame)}`;
-    const key = JSON.stringify({ ...frame, who, seq: null, sentAt: null });
+    const key = JSON.stringify({ ...frame, who, seq: null, sentAt: null, baseVersion: null });
     const repeat = this.answered.has(key);
     const answer = repeat ? 'repeat' : reply.t === 'ack' ? 'ack' : reply.reason;
     this.journal.note(
