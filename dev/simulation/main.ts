@@ -1,5 +1,4 @@
 import { fork } from 'node:child_process';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import type { Counts } from './journal';
@@ -46,7 +45,7 @@ function record({ seed, counts, failure }: RunResult): void {
 
 function work(): Promise<void> {
   return new Promise((resolve, reject) => {
-    const worker = fork(path.join(__dirname, 'worker.ts'), runs === 1 ? ['--stacks'] : []);
+    const worker = fork(require.resolve('./worker'), runs === 1 ? ['--stacks'] : []);
     let seed: number;
     const feed = (): void => {
       if (next < first + runs) worker.send((seed = next++));

@@ -1,3 +1,4 @@
+import { hashOf } from '../checker/deviceWatch';
 import { oneIn, pick } from '../dice';
 import type { Steps, Turn } from './step';
 
@@ -76,6 +77,31 @@ export const deviceFaults: Steps<Turn> = {
           shelf.capacity = shelf.used + pick(turn.random, [0, 500, 4000]);
         });
       }
+    },
+  ],
+
+  /** Once in a run, since a file whose hash is bad twice is rightly given up. */
+  'part damaged': [
+    1,
+    ({ stage, random, phone: { name, hardware }, device }) => {
+      const damage = (owner: string, bytes: Uint8Array): Uint8Array => {
+        stage.fault('part damaged', owner);
+        return bytes.map((byte) => byte ^ 1);
+      };
+      const onPhone = oneIn(random, 2);
+      const stop = stage.air.packets.add(() => {
+        if (stage.journal.counts['faults: part damaged']) return stop();
+        if (!oneIn(random, 20)) return;
+        if (onPhone) {
+          const path = hardware.listFiles().find((file) => file.includes('/parts/'));
+          const bytes = path && hardware.disk.free > 0 && hardware.readFile(path);
+          // A complete one may already have passed its check.
+          if (bytes && !path.endsWith(hashOf(bytes))) hardware.writeFile(path, damage(name, bytes));
+        } else {
+          const [part] = device.state.parts;
+          if (part) device.state.parts.set(part[0], damage(device.state.name, part[1]));
+        }
+      });
     },
   ],
 

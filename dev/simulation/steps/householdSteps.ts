@@ -1,4 +1,4 @@
-import { shown } from '../checker/facts';
+import { filesOf, shown } from '../checker/facts';
 import { oneIn, pick } from '../dice';
 import type { Steps, Turn } from './step';
 
@@ -55,6 +55,23 @@ export const householdSteps: Steps<Turn> = {
         stage.journal.count('steps: dismisses a notice');
         child.dismissNotice(notice.id);
       }
+    },
+  ],
+
+  /** Waits for the phone to lack several files, so that its next `want` reorders them. */
+  'looks at a card': [
+    3,
+    ({ stage, random, screen: { child } }) => {
+      const stop = child?.store.subscribe(({ library }) => {
+        const lacking = filesOf(shown(library.cards)).filter((hash) => !child.media.path(hash));
+        const hash = pick(random, lacking.slice(1));
+        if (!hash) return;
+        stop?.();
+        stage.clock.after(random.int(0, 200), () => {
+          if (!child.media.path(hash)) stage.journal.count('steps: hurries a file');
+          stage.clock.after(random.int(0, 2000), child.media.hurry(hash));
+        });
+      });
     },
   ],
 
