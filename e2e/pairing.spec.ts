@@ -46,6 +46,9 @@ test('a QR code that is not ours says so', async ({ page, bench, phone }) => {
 
 test('with no device near, it says so', async ({ phone }) => {
   await phone.tap("Pair a child's device");
+  await phone.role('tab', 'Enter code').click();
+  await phone.role('textbox').first().fill('12');
+  await phone.role('textbox').last().press('Backspace');
   await typeCode(phone, '4a8b21');
   await expect(phone.text('No device found nearby')).toBeVisible();
   expect(

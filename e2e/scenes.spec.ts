@@ -34,6 +34,11 @@ test('scenes and their cards are reordered by dragging, or from a menu', async (
   await phone.tap('Options for Bed', 'Move up');
   await expect(phone.role('button', 'Move up')).toBeDisabled();
   await sam.shows({ scene: 'Home', labels: ['Bed', 'Milk', 'Water'] });
+  await phone.tap('Close');
+  await phone.set('Language', 'ar');
+  await expect(phone.text('Preview')).toBeHidden();
+  await drag(phone, 'Bed', 1);
+  await sam.shows({ labels: ['Milk', 'Bed', 'Water'] });
 });
 
 test('names are checked as they are typed, and a copy gets a number', async ({ phone, sam }) => {

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Direction, ToastHost } from './components/ui';
@@ -12,7 +12,7 @@ import { LanguageProvider } from './localization/LanguageProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Platform } from './platform/platform';
 import { companionOf } from './sync/companionOf';
-import { useTheme } from './theme';
+import { DarkContext, useTheme } from './theme';
 
 interface AppProps {
   platform: Platform;
@@ -23,7 +23,9 @@ export function App({ platform }: AppProps): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <LanguageProvider platform={platform}>
-          <Shell platform={platform} />
+          <DarkContext value={useColorScheme() === 'dark'}>
+            <Shell platform={platform} />
+          </DarkContext>
         </LanguageProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardDetailScreen } from '../features/cards/screens/CardDetailScreen';
 import { NewCardScreen } from '../features/cards/screens/NewCardScreen';
@@ -17,47 +17,59 @@ import { ScenesScreen } from '../features/scenes/screens/ScenesScreen';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { ChildSettingsScreen } from '../features/settings/screens/ChildSettingsScreen';
 import { useCompanionState } from '../features/shared/hooks/useApp';
+import { ChildContext } from '../features/shared/hooks/useChild';
 import { useTheme } from '../theme';
 import type { Routes } from './routes';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<Routes>();
 
+/** From iOS 26 a swipe anywhere goes back, so a drifting thumb would cut a recording. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 function HomeScreen(): ReactNode {
-  const childId = useCompanionState((state) => state.currentChildId);
-  return childId ? <ChildHomeScreen key={childId} /> : <WelcomeScreen />;
+  const child = useContext(ChildContext);
+  return child ? <ChildHomeScreen key={child.id} /> : <WelcomeScreen />;
 }
 
 export function AppNavigator(): ReactNode {
   const { i18n } = useTranslation();
   const { dark, colours } = useTheme();
-  const childId = useCompanionState((state) => state.currentChildId);
+  const child = useCompanionState(({ children, currentChildId }) =>
+    children.find(({ id }) => id === currentChildId)
+  );
   const theme = {
     ...DefaultTheme,
     dark,
     colors: { ...DefaultTheme.colors, background: colours.canvas },
   };
   return (
-    <NavigationContainer theme={theme} direction={i18n.dir()}>
-      <Navigator screenOptions={{ headerShown: false }}>
-        <Screen name="Home" component={HomeScreen} />
-        <Screen name="Pairing" component={PairingScreen} />
-        <Screen name="About" component={AboutScreen} />
-        {childId && (
-          // These close when the child changes, so that no edit can land on the wrong one.
-          <Group navigationKey={childId}>
-            <Screen name="InitialSync" component={InitialSyncScreen} />
-            <Screen name="Library" component={LibraryScreen} />
-            <Screen name="NewCard" component={NewCardScreen} />
-            <Screen name="CardDetail" component={CardDetailScreen} />
-            <Screen name="ReplacePhoto" component={ReplacePhotoScreen} />
-            <Screen name="ReplaceSound" component={ReplaceSoundScreen} />
-            <Screen name="Scenes" component={ScenesScreen} />
-            <Screen name="SceneEditor" component={SceneEditorScreen} />
-            <Screen name="AddCards" component={AddCardsScreen} />
-            <Screen name="ChildSettings" component={ChildSettingsScreen} />
-          </Group>
-        )}
-      </Navigator>
-    </NavigationContainer>
+    <ChildContext value={child}>
+      <NavigationContainer theme={theme} direction={i18n.dir()}>
+        <Navigator screenOptions={{ headerShown: false }}>
+          <Screen name="Home" component={HomeScreen} />
+          <Screen name="Pairing" component={PairingScreen} />
+          <Screen name="About" component={AboutScreen} />
+          {child && (
+            // These close when the child changes, so that no edit can land on the wrong one.
+            <Group navigationKey={child.id}>
+              <Screen name="InitialSync" component={InitialSyncScreen} />
+              <Screen name="Library" component={LibraryScreen} />
+              <Screen name="NewCard" component={NewCardScreen} options={EDGE_SWIPE_ONLY} />
+              <Screen name="CardDetail" component={CardDetailScreen} />
+              <Screen name="ReplacePhoto" component={ReplacePhotoScreen} />
+              <Screen
+                name="ReplaceSound"
+                component={ReplaceSoundScreen}
+                options={EDGE_SWIPE_ONLY}
+              />
+              <Screen name="Scenes" component={ScenesScreen} />
+              <Screen name="SceneEditor" component={SceneEditorScreen} />
+              <Screen name="AddCards" component={AddCardsScreen} />
+              <Screen name="ChildSettings" component={ChildSettingsScreen} />
+            </Group>
+          )}
+        </Navigator>
+      </NavigationContainer>
+    </ChildContext>
   );
 }

@@ -1,8 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkTheme, lightTheme, type Theme } from './palettes';
 
+/** The app reads the system's setting once, so that each piece of text need not listen to it. */
+export const DarkContext = createContext(false);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(DarkContext) ? darkTheme : lightTheme;
 }
 
 /** Builds a style sheet for light and one for dark, and returns the hook that picks between them. */

@@ -19,7 +19,7 @@ export function Dialog({ children, ...overlay }: OverlayProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay firm {...overlay}>
+    <Overlay {...overlay}>
       <Stack fill centred style={[styles.margin, { marginTop: top, marginBottom: bottom }]}>
         <View style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { themedStyles } from '../../theme';
 import { Direction } from './Direction';
+
+/** Null outside any overlay. */
+export const OverlayContext = createContext<'opening' | 'open' | null>(null);
 
 export interface OverlayProps {
   title: string;
@@ -10,43 +13,43 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-interface OverlayOptions {
-  /** A tap outside does not close it. */
-  firm?: boolean;
-  /** Another overlay lies on top of this one. */
-  covered?: boolean;
-}
-
 /** Covers the screen for as long as it is mounted. */
-export function Overlay({
-  title,
-  onClose,
-  firm,
-  covered,
-  children,
-}: OverlayProps & OverlayOptions): ReactNode {
+export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const [state, setState] = useState<'opening' | 'open'>('opening');
+  // A view that is flattened away would take its escape gesture with it.
+  const content = (
+    <Direction collapsable={false} onAccessibilityEscape={onClose}>
+      {children}
+    </Direction>
+  );
+
+  // One overlay on another shares its modal: iOS cannot close two modals at the same moment.
+  if (useContext(OverlayContext)) {
+    return (
+      <View
+        role="dialog"
+        aria-modal
+        accessibilityViewIsModal
+        aria-label={title}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      >
+        {content}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={covered}
+      onShow={() => setState('open')}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={useStyles().backdrop}>
-          <Direction onAccessibilityEscape={onClose}>
-            {!firm && (
-              <Pressable
-                aria-hidden
-                tabIndex={-1}
-                onPress={onClose}
-                style={StyleSheet.absoluteFill}
-              />
-            )}
-            {children}
-          </Direction>
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <OverlayContext value={state}>{content}</OverlayContext>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

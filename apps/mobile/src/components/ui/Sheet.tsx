@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../../theme';
 import { IconButton } from './Button';
@@ -18,7 +18,7 @@ interface SheetProps<Item> extends Omit<OverlayProps, 'children'> {
   top?: ReactNode;
   empty?: ReactElement;
   footer?: ReactNode;
-  /** A dialog over the sheet has to be inside it, or iOS does not show it. */
+  /** A dialog over the sheet goes here, to share its modal. */
   dialog?: ReactNode;
 }
 
@@ -42,38 +42,41 @@ export function Sheet<Item extends { id: string }>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay title={title} onClose={onClose} covered={Boolean(dialog)}>
-      <BottomSheet
-        snapPoints={SNAP_POINTS}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        onClose={onClose}
-        topInset={insets.top}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel=""
-        handleComponent={Handle}
-        backgroundComponent={null}
-        style={styles.sheet}
-      >
-        <Stack row spread style={styles.titleRow}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <IconButton icon="close" title={t('common.close')} onPress={onClose} />
-        </Stack>
-        {top && <View style={styles.inset}>{top}</View>}
-        <BottomSheetFlatList
-          data={items}
-          keyExtractor={({ id }: Item) => id}
-          renderItem={({ item }: { item: Item }) => renderItem(item)}
-          ListEmptyComponent={empty}
-          windowSize={3}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
-        />
-        <View style={[styles.inset, { marginBottom: insets.bottom }]}>{footer}</View>
-      </BottomSheet>
+    <Overlay title={title} onClose={onClose}>
+      <Stack fill gap="none" aria-hidden={Boolean(dialog)}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <BottomSheet
+          snapPoints={SNAP_POINTS}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={insets.top}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel=""
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={styles.sheet}
+        >
+          <Stack row spread style={styles.titleRow}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <IconButton icon="close" title={t('common.close')} onPress={onClose} />
+          </Stack>
+          {top && <View style={styles.inset}>{top}</View>}
+          <BottomSheetFlatList
+            data={items}
+            keyExtractor={({ id }: Item) => id}
+            renderItem={({ item }: { item: Item }) => renderItem(item)}
+            ListEmptyComponent={empty}
+            windowSize={3}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.list}
+          />
+          <View style={[styles.inset, { marginBottom: insets.bottom }]}>{footer}</View>
+        </BottomSheet>
+      </Stack>
       {dialog}
     </Overlay>
   );

@@ -5,6 +5,7 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 import { space } from '../../theme';
 import type { MenuItem } from './Dialog';
 import { MOVES, type Sorting } from './SortableRow';
+import { useDragging } from './useDragging';
 
 type Move = (id: string, to: number) => void;
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, themedStyles, typography, useTheme } from '../../theme';
@@ -6,6 +6,7 @@ import { IconButton } from './Button';
 import { useRightToLeft } from './Direction';
 import { Icon } from './Icon';
 import { LiveText } from './LiveText';
+import { OverlayContext } from './Overlay';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -20,15 +21,25 @@ function Input({
   invalid,
   before,
   after,
+  autoFocus,
   ...props
 }: InputProps & { invalid?: boolean; before?: ReactNode; after?: ReactNode }): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  const overlay = useContext(OverlayContext);
+  // Android shows no keyboard for a dialog that is still opening.
+  useEffect(() => {
+    if (autoFocus && overlay === 'open') input.current?.focus();
+  }, [autoFocus, overlay]);
+
   return (
     <Stack row gap="sm" style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {before}
       <TextInput
+        ref={input}
+        autoFocus={autoFocus && !overlay}
         aria-label={label}
         placeholderTextColor={colours.hint}
         onFocus={() => setFocused(true)}

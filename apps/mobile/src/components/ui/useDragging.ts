@@ -2,12 +2,14 @@ import { useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
+import { size, space } from '../../theme';
+import { useRightToLeft } from './Direction';
 
 type ListProps = Partial<DraggableFlatListProps<string>>;
 type DragValues = Parameters<NonNullable<ListProps['onAnimValInit']>>[0];
 
-/** Past the distance at which a list starts to scroll, so that scrolling never becomes a drag. */
-const DRAG_FROM = 12;
+/** Over the handles a drag begins before scrolling can, and elsewhere it never does. */
+const HANDLES = { width: space.gutter + size.touch + 1, dragFrom: 2 };
 /** A row that is held this near an edge scrolls the list, at up to so many points a frame. */
 const EDGE = { points: 48, speed: 10 };
 /** The move is stored when the row has settled, so that has to be quick. */
@@ -36,7 +38,8 @@ export function useDragging(
 
   return {
     ref,
-    activationDistance: DRAG_FROM,
+    activationDistance: HANDLES.dragFrom,
+    dragHitSlop: { ...(useRightToLeft() ? { right: 0 } : { left: 0 }), width: HANDLES.width },
     animationConfig: SETTLING,
     // The library's own scrolling starts at the mere touch of a handle, which moves that row.
     autoscrollThreshold: -1,

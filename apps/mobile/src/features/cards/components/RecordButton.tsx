@@ -8,6 +8,8 @@ import type { Recorder } from '../hooks/useRecorder';
 const DIAMETER = 96;
 /** A thumb drifts while its owner speaks. */
 const DRIFT = 400;
+/** Scrolling must not take the touch. Pressable reads the second prop, though its types omit it. */
+const KEEP_THE_TOUCH = { cancelable: false, blockNativeResponder: true };
 
 export function RecordButton({
   title,
@@ -26,7 +28,7 @@ export function RecordButton({
       onPressOut={stop}
       // Without this, the web renderer reports nothing at all of a very quick tap.
       onPress={stop}
-      cancelable={false}
+      {...KEEP_THE_TOUCH}
       pressRetentionOffset={DRIFT}
       accessibilityActions={[
         { name: 'activate', label: progress ? t('recorder.stop') : t('recorder.start') },

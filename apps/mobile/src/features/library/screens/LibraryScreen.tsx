@@ -49,7 +49,7 @@ export function LibraryScreen(): ReactNode {
         cards={cards}
         columns={columns}
         subject={`${filter.id} ${query}`}
-        renderCard={(card) => <LibraryCard card={card} />}
+        Cell={LibraryCard}
         empty={empty}
       />
     );

@@ -14,7 +14,10 @@ class DigitInput extends OtpInput {
   constructor(props: ComponentProps<typeof OtpInput>) {
     super(props);
     const { onTextChange, onKeyPress } = this;
-    this.state = { ...this.state, otpText: Array<string>(PAIRING_CODE.digits).fill('') };
+    // Backspace crashes it unless every box has a text.
+    this.getOTPTextChucks = (length, _, text) =>
+      Array.from({ length }, (_, box) => text[box] ?? '');
+    this.state = { ...this.state, otpText: this.getOTPTextChucks(PAIRING_CODE.digits, 1, '') };
     this.onTextChange = (text, box) => {
       const typed = asciiDigits(text);
       const before = this.state.otpText[box] ?? '';

@@ -1,5 +1,11 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useRightToLeft } from '../../../components/ui';
@@ -79,5 +85,6 @@ export function SceneCarousel({
 
 const styles = StyleSheet.create({
   window: { marginHorizontal: -space.gutter, overflow: 'hidden' },
-  track: { flexDirection: 'row' },
+  // Without the hint, a browser paints the tiles again for every frame of a drag.
+  track: { flexDirection: 'row', ...Platform.select({ web: { willChange: 'transform' } }) },
 });

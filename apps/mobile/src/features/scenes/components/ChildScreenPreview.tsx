@@ -16,10 +16,6 @@ const PreviewCard = memo(function PreviewCard({ card }: { card: Card }): ReactNo
   );
 });
 
-function renderCard(card: Card): ReactNode {
-  return <PreviewCard card={card} />;
-}
-
 interface PreviewProps {
   cards: readonly Card[];
   /** Shows only so many rows, and does not scroll. */
@@ -32,15 +28,11 @@ export function ChildScreenPreview({ cards, rows, empty }: PreviewProps): ReactN
   const columns = useChildState(({ library }) => CARD_COLUMNS[library.settings.cardSize]);
   return rows ? (
     <Direction way="ltr" style={null}>
-      <SmallCardGrid
-        cards={cards.slice(0, rows * columns)}
-        columns={columns}
-        renderCard={renderCard}
-      />
+      <SmallCardGrid cards={cards.slice(0, rows * columns)} columns={columns} Cell={PreviewCard} />
     </Direction>
   ) : (
     <Direction way="ltr">
-      <CardGrid cards={cards} columns={columns} renderCard={renderCard} empty={empty} />
+      <CardGrid cards={cards} columns={columns} Cell={PreviewCard} empty={empty} />
     </Direction>
   );
 }

@@ -1,14 +1,15 @@
 import type { Card } from '@cardlark/protocol';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { space } from '../../../theme';
 import { useListReset } from '../hooks/useListReset';
 
 interface GridProps {
   cards: readonly Card[];
   columns: number;
-  renderCard: (card: Card) => ReactNode;
+  Cell: ComponentType<{ card: Card }>;
 }
 
 function inRows(cards: readonly Card[], columns: number): Card[][] {
@@ -17,20 +18,24 @@ function inRows(cards: readonly Card[], columns: number): Card[][] {
   );
 }
 
-function GridRow({ cards, columns, renderCard }: GridProps): ReactNode {
+function sameRow(before: GridProps, after: GridProps): boolean {
+  return before.columns === after.columns && shallow(before.cards, after.cards);
+}
+
+const GridRow = memo(function GridRow({ cards, columns, Cell }: GridProps): ReactNode {
   return (
     <View style={styles.row}>
       {Array.from({ length: columns }, (_, column) => {
         const card = cards[column];
         return (
           <View key={column} style={styles.cell}>
-            {card && renderCard(card)}
+            {card && <Cell card={card} />}
           </View>
         );
       })}
     </View>
   );
-}
+}, sameRow);
 
 /** A few cards in rows, all mounted. */
 export function SmallCardGrid({ cards, ...grid }: GridProps): ReactNode {

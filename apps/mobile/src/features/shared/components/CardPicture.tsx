@@ -11,29 +11,36 @@ interface PictureProps {
   small?: boolean;
 }
 
+function OnItsWay(): ReactNode {
+  return (
+    <View role="img" aria-label={useTranslation().t('card.pictureComing')}>
+      <Icon name="coming" tone="neutral" size={size.smallIcon} />
+    </View>
+  );
+}
+
 /** A square picture from the app's files. With no path, it shows that the picture is on its way. */
 export function Picture({
   path,
   width = '100%',
   small,
 }: PictureProps & { path: string | null }): ReactNode {
-  const { t } = useTranslation();
   const { files } = useApp().platform;
   const styles = useStyles();
-  const frame = [styles.frame, small && styles.small, { width }];
-  return path ? (
-    <View aria-hidden style={frame}>
-      <Image
-        source={{ uri: files.uri(path) }}
-        resizeMethod="resize"
-        fadeDuration={0}
-        accessibilityIgnoresInvertColors
-        style={styles.image}
-      />
-    </View>
-  ) : (
-    <View role="img" aria-label={t('card.pictureComing')} style={frame}>
-      <Icon name="coming" tone="neutral" size={size.smallIcon} />
+  return (
+    <View style={[styles.frame, small && styles.small, { width }]}>
+      {path ? (
+        <Image
+          aria-hidden
+          source={{ uri: files.uri(path) }}
+          resizeMethod="resize"
+          fadeDuration={0}
+          accessibilityIgnoresInvertColors
+          style={styles.image}
+        />
+      ) : (
+        <OnItsWay />
+      )}
     </View>
   );
 }

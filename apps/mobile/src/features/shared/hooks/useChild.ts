@@ -1,15 +1,14 @@
 import { liveCard, liveScene, liveScenes, type Card, type Scene } from '@cardlark/protocol';
-import { useEffect } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Child, ChildState } from '../../../sync/types';
-import { useCompanionState } from './useApp';
+
+export const ChildContext = createContext<Child | undefined>(undefined);
 
 /** The current child. Screens that call this are mounted only while there is one. */
 export function useChild(): Child {
-  const child = useCompanionState(({ children, currentChildId }) =>
-    children.find(({ id }) => id === currentChildId)
-  );
+  const child = useContext(ChildContext);
   if (!child) throw new Error('No child is paired');
   return child;
 }

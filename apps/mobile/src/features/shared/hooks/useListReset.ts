@@ -1,21 +1,18 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type Ref } from 'react';
 
-const FREE = { disabled: true };
-
-type ListProps<Item> = Pick<
-  FlashListProps<Item>,
-  'maintainVisibleContentPosition' | 'keyboardShouldPersistTaps' | 'tabIndex'
-> & { ref: Ref<FlashListRef<Item>> };
+const LIST_PROPS = {
+  drawDistance: 150,
+  keyboardShouldPersistTaps: 'handled',
+  maintainVisibleContentPosition: { disabled: true },
+  tabIndex: 0,
+} satisfies Partial<FlashListProps<unknown>>;
 
 /** Props for a searched list, which would otherwise keep its scroll offset when it is filtered. */
-export function useListReset<Item>(subject: string | undefined): ListProps<Item> {
+export function useListReset<Item>(
+  subject: string | undefined
+): typeof LIST_PROPS & { ref: Ref<FlashListRef<Item>> } {
   const ref = useRef<FlashListRef<Item>>(null);
   useLayoutEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
-  return {
-    ref,
-    maintainVisibleContentPosition: FREE,
-    keyboardShouldPersistTaps: 'handled',
-    tabIndex: 0,
-  };
+  return { ...LIST_PROPS, ref };
 }
