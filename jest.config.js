@@ -1,6 +1,6 @@
 const presets = [
-  ['@babel/preset-env', { targets: { node: 'current' } }],
-  '@babel/preset-typescript',
+  [require.resolve('@babel/preset-env'), { targets: { node: 'current' } }],
+  require.resolve('@babel/preset-typescript'),
 ];
 
 /** Published as ES modules only, which Jest has to convert. */

@@ -14,14 +14,12 @@ export function cleanText(typed: string): string {
   return typed.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
 }
 
-export function textLength(text: string): number {
-  return countGraphemes(text);
-}
-
 export function textProblem(typed: string, maxLength: number): TextProblem | null {
   const text = cleanText(typed);
   if (/^[\s\p{Cf}]*$/u.test(text)) return 'empty';
-  return text.length > maxCodeUnits(maxLength) || textLength(text) > maxLength ? 'tooLong' : null;
+  return text.length > maxCodeUnits(maxLength) || countGraphemes(text) > maxLength
+    ? 'tooLong'
+    : null;
 }
 
 export function cutText(text: string, maxLength: number): string {
