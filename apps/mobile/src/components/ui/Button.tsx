@@ -54,6 +54,7 @@ export function Button({
   return (
     <Touchable
       onPress={() => onPress()}
+      hurried={size === 'regular'}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[
@@ -78,7 +79,7 @@ export function Button({
 
 export function IconButton({ title, icon, onPress }: Required<Action>): ReactNode {
   return (
-    <Touchable aria-label={title} onPress={() => onPress()} style={useStyles().iconButton}>
+    <Touchable hurried aria-label={title} onPress={() => onPress()} style={useStyles().iconButton}>
       <Icon name={icon} />
     </Touchable>
   );
