@@ -97,6 +97,13 @@ test('a library is restored whole to an empty device, and only to an empty one',
   expect(other.state.files).toEqual(device.state.files);
 });
 
+test('a second device with the same name gets a number', async () => {
+  const { world, mum, phone } = await twoChildren('ios');
+  mum.child.rename('mateo');
+  const child = await world.pair(phone, world.addChild('Mateo'));
+  expect(child.store.getState().name).toBe('Mateo 2');
+});
+
 test('a restore reports the cards whose files never reached this phone', async () => {
   const { device, mum, phone, other } = await twoChildren('ios', []);
   device.stop();

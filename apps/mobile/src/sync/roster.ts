@@ -1,4 +1,4 @@
-import { cleanText, isoNow } from '@cardlark/protocol';
+import { cleanText, freeName, isoNow, nameKey } from '@cardlark/protocol';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CorePlatform } from '../platform/platform';
@@ -70,10 +70,13 @@ export class Roster {
     }
   }
 
-  add(id: string, name: string, caregiverName: string): Promise<PairedChild> {
+  add(id: string, deviceName: string, caregiverName: string): Promise<PairedChild> {
     return this.inTurn(async () => {
       const { clock, database } = this.platform;
-      const row = { id, name: cleanText(name), caregiverName, lastSeenAt: null };
+      // A reset device has its child's name again, and unpairing the wrong one would lose the library.
+      const taken = new Set(this.children.map(({ store }) => nameKey(store.getState().name)));
+      const name = freeName(cleanText(deviceName), (candidate) => taken.has(nameKey(candidate)));
+      const row = { id, name, caregiverName, lastSeenAt: null };
       database.write([
         insertChild(row, isoNow(clock)),
         putCurrentChild(id),

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { isSceneNameTaken } from './queries';
 import type { Library } from './records';
-import { cutText, textProblem, type TextProblem } from './text';
+import { freeName, textProblem, type TextProblem } from './text';
 
 export type SceneNameProblem = TextProblem | 'taken';
 
@@ -16,12 +16,6 @@ export function sceneNameProblem(
   );
 }
 
-/** The name itself if it is free, and otherwise "Park 2", "Park 3" and so on. */
 export function freeSceneName(library: Library, name: string, ownId?: string): string {
-  let candidate = name;
-  for (let number = 2; isSceneNameTaken(library, candidate, ownId); number++) {
-    const suffix = ` ${number}`;
-    candidate = cutText(name, LIMITS.nameLength - suffix.length) + suffix;
-  }
-  return candidate;
+  return freeName(name, (candidate) => isSceneNameTaken(library, candidate, ownId));
 }

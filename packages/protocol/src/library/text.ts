@@ -1,4 +1,5 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { LIMITS } from '../limits';
 
 /** Room for the longest emoji in every place, while endless combining marks stay bounded. */
 const UNITS_PER_CHARACTER = 16;
@@ -22,10 +23,20 @@ export function textProblem(typed: string, maxLength: number): TextProblem | nul
     : null;
 }
 
-export function cutText(text: string, maxLength: number): string {
+function cutText(text: string, maxLength: number): string {
   const characters = [...splitGraphemes(text)].slice(0, maxLength);
   while (characters.join('').length > maxCodeUnits(maxLength)) characters.pop();
   return characters.join('').trimEnd();
+}
+
+/** The name itself if it is free, and otherwise "Park 2", "Park 3" and so on. */
+export function freeName(name: string, isTaken: (name: string) => boolean): string {
+  let candidate = name;
+  for (let number = 2; isTaken(candidate); number++) {
+    const suffix = ` ${number}`;
+    candidate = cutText(name, LIMITS.nameLength - suffix.length) + suffix;
+  }
+  return candidate;
 }
 
 /** Equal for names that differ only in case, spacing or how an accent was typed. */
