@@ -29,6 +29,10 @@ test('scenes and their cards are reordered by dragging, or from a menu', async (
     /^Transport/,
   ]);
   await phone.tap(/^Home/);
+  await drag(phone, 'Bed', -1);
+  await sam.shows({ labels: ['Water', 'Bed', 'Milk'] });
+  await phone.tap('Undo');
+  await sam.shows({ labels: ['Water', 'Milk', 'Bed'] });
   await drag(phone, 'Water', 2);
   await sam.shows({ labels: ['Milk', 'Bed', 'Water'] });
   await phone.tap('Options for Bed', 'Move up');
@@ -145,17 +149,28 @@ test('with 2,000 cards in 50 scenes, lists mount only what is near, and a drag s
   await expect(phone.text(/up to 50 scenes/)).toBeVisible();
   await phone.tap('Close', /^Scene 1 /);
   await phone.pressAndMove(row(phone, 'Card 1').getByTestId('drag-handle'), 0, 480);
-  await expect(row(phone, 'Card 16')).toBeInViewport();
+  await expect
+    .poll(async () => (await row(phone, 'Card 40').boundingBox()).y, { timeout: 90_000 })
+    .toBeLessThan(0);
+  await expect(row(phone, 'Card 1')).toBeInViewport();
   await page.mouse.up();
-  await expect.poll(() => placeOf('Card 1')).toBeGreaterThan(12);
+  await expect.poll(() => placeOf('Card 1')).toBeGreaterThan(40);
 
-  await page.mouse.wheel(0, 600);
-  await row(phone, 'Card 40').evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await row(phone, 'Card 39').getByTestId('drag-handle').click({ delay: 600 });
-  await drag(phone, 'Card 40', 2);
-  await expect.poll(() => placeOf('Card 40')).toBe(42);
-  expect(await placeOf('Card 39')).toBe(39);
-  expect(await phone.id('sortable-row').count()).toBeLessThan(100);
+  // Far down the list, a touch moves nothing and a drag lands where it is put.
+  const place = (await placeOf('Card 1')) + 3;
+  await expect(async () => {
+    await row(phone, `Card ${place}`).evaluate((element) =>
+      element.scrollIntoView({ block: 'center' })
+    );
+    await expect(row(phone, `Card ${place + 4}`)).toBeInViewport({ ratio: 0.3, timeout: 300 });
+  }).toPass();
+  await row(phone, `Card ${place - 1}`)
+    .getByTestId('drag-handle')
+    .click({ delay: 600 });
+  await drag(phone, `Card ${place}`, 2);
+  await expect.poll(() => placeOf(`Card ${place}`)).toBe(place + 2);
+  expect(await placeOf(`Card ${place - 1}`)).toBe(place - 1);
+  await expect.poll(() => phone.id('sortable-row').count()).toBeLessThan(100);
 
   await phone.tap('Back', 'Back', 'Show list');
   await phone

@@ -115,7 +115,7 @@ export interface SceneEdits {
   addCards(sceneId: string, cardIds: readonly string[]): void;
   removeCard(sceneId: string, cardId: string): Undo;
   /** `to` is an index among the scene's cards that are shown. */
-  moveCard(sceneId: string, cardId: string, to: number): void;
+  moveCard(sceneId: string, cardId: string, to: number): Undo;
 }
 
 export interface DraftEdits {

@@ -44,7 +44,7 @@ export function SortableList({ ids, Row, onMove, onOptions, empty }: SortableLis
       data={ids}
       keyExtractor={String}
       renderItem={renderItem}
-      windowSize={7}
+
       ListEmptyComponent={empty}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}

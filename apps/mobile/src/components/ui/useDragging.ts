@@ -1,5 +1,5 @@
-import { useEffect, useRef, type RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { Platform, type ScrollView } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { size, space } from '../../theme';
@@ -15,6 +15,9 @@ const EDGE = { points: 48, speed: 10 };
 /** The move is stored when the row has settled, so that has to be quick. */
 const SETTLING = { mass: 0.2, stiffness: 600, damping: 22, energyThreshold: 1e-3 };
 
+/** So many screens of rows are mounted on each side of the visible ones. */
+const SPARE_SCREENS = 3;
+
 /** The props that make the draggable list drop a row only where it was put. */
 export function useDragging(
   onDrop: (from: number, to: number) => void
@@ -22,6 +25,7 @@ export function useDragging(
   const ref = useRef<FlatList<string>>(null);
   const values = useRef<DragValues>(null);
   const frame = useRef(0);
+  const [screensDragged, setScreensDragged] = useState(0);
   const stopScrolling = (): void => cancelAnimationFrame(frame.current);
   useEffect(() => stopScrolling, []);
 
@@ -29,15 +33,16 @@ export function useDragging(
     stopScrolling();
     frame.current = requestAnimationFrame(keepScrolling);
     const step = values.current ? scrollStep(values.current) : 0;
-    if (values.current && step !== 0)
-      ref.current?.scrollToOffset({
-        offset: values.current.scrollOffset.value + step,
-        animated: false,
-      });
+    if (!values.current || step === 0) return;
+    const { scrollOffset, autoScrollDistance, containerSize } = values.current;
+    ref.current?.scrollToOffset({ offset: scrollOffset.value + step, animated: false });
+    setScreensDragged(Math.floor(Math.abs(autoScrollDistance.value) / containerSize.value));
   }
 
   return {
     ref,
+    // The row under the finger is drawn from its old place, which has to stay mounted.
+    windowSize: 1 + 2 * Math.max(SPARE_SCREENS, screensDragged + 2),
     activationDistance: HANDLES.dragFrom,
     dragHitSlop: { ...(useRightToLeft() ? { right: 0 } : { left: 0 }), width: HANDLES.width },
     animationConfig: SETTLING,
@@ -47,7 +52,19 @@ export function useDragging(
     onDragBegin: keepScrolling,
     onRelease: stopScrolling,
     onDragEnd({ from, to }) {
-      if (values.current?.touchTranslate.value) onDrop(from, to);
+      setScreensDragged(0);
+      if (!values.current) return;
+      const { activeIndexAnim, touchTranslate } = values.current;
+      if (touchTranslate.value !== 0 && from !== to) return onDrop(from, to);
+      // The library lets go of a row only when the list changes.
+      activeIndexAnim.value = -1;
+      touchTranslate.value = 0;
+    },
+    // Only rows in view make way, and in a browser a row that has moved never counts as in view.
+    onViewableItemsChanged() {
+      if (Platform.OS !== 'web' || !values.current) return;
+      values.current.viewableIndexMin.value = 0;
+      values.current.viewableIndexMax.value = Infinity;
     },
     // The library measures rows against its frame, which in a browser changes with scrolling.
     // Against the scrolled content, they measure the same everywhere.

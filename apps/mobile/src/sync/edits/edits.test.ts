@@ -51,6 +51,7 @@ test.each([false, true])(
     const { home, mum, scenes, onPhone } = await offline();
     const before = home.outline;
     const homeId = home.scene('Home');
+    const undoMove = scenes.moveCard(homeId, home.card('Bed'), 0);
     const undoCard = scenes.removeCard(homeId, home.card('Milk'));
     const undoScene = scenes.remove(homeId);
     expect(onPhone()).toEqual(['Transport: Bus', 'School: Juice']);
@@ -58,6 +59,7 @@ test.each([false, true])(
     if (between) await mum.sync();
     undoScene();
     undoCard();
+    undoMove();
     await mum.sync();
     expect(home.outline).toEqual(before);
     expect(mum.state).toMatchObject({ shownSceneId: homeId, notices: [] });

@@ -106,7 +106,15 @@ export function sceneEdits(parts: ChildParts): SceneEdits {
     moveCard(sceneId, cardId, to) {
       const scene = sceneOf(sceneId);
       const order = moved(scene.cardIds, sceneCards(ledger.library, scene), cardId, to);
-      if (order) queue(parts, [{ op: 'scene.cards', sceneId, order }]);
+      if (!order) return () => undefined;
+      queue(parts, [{ op: 'scene.cards', sceneId, order }]);
+      return () => {
+        const { cardIds } = sceneOf(sceneId);
+        if (cardIds.includes(cardId))
+          queue(parts, [
+            { op: 'scene.cards', sceneId, order: putBack(cardIds, scene.cardIds, cardId) },
+          ]);
+      };
     },
   };
 }

@@ -33,13 +33,23 @@ function CardRow({ id, sorting }: SortableRowProps): ReactNode {
 /** A scene's cards, to be moved or taken out. */
 export function SceneCardList({ scene, empty }: { scene: Scene; empty: ReactElement }): ReactNode {
   const { t } = useTranslation();
-  const { scenes } = useChild();
+  const { scenes, store } = useChild();
   const attempt = useAttempt();
   const offerUndo = useOfferUndo();
   const cardIds = useSceneCards(scene.id, (cards) => cards.map(({ id }) => id));
   const move = useCallback(
     (id: string, to: number) => attempt(() => scenes.moveCard(scene.id, id, to)),
     [attempt, scenes, scene.id]
+  );
+
+  // A thumb that means to scroll can catch a handle.
+  const drop = useCallback(
+    (id: string, to: number) =>
+      attempt(() => {
+        const name = store.getState().library.cards.get(id)?.label;
+        offerUndo(t('editor.moved', { name }), scenes.moveCard(scene.id, id, to));
+      }),
+    [t, attempt, offerUndo, store, scenes, scene.id]
   );
 
   const [managedId, setManagedId] = useState('');
@@ -60,7 +70,7 @@ export function SceneCardList({ scene, empty }: { scene: Scene; empty: ReactElem
       <SortableList
         ids={cardIds}
         Row={CardRow}
-        onMove={move}
+        onMove={drop}
         onOptions={setManagedId}
         empty={empty}
       />

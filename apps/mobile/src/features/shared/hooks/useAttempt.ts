@@ -32,11 +32,14 @@ export function useAttempt(): Attempt {
 export function useOfferUndo(): (text: string, undo: Undo) => void {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  return (text, undo) =>
-    showToast({
-      key: 'undo',
-      tone: 'info',
-      text,
-      action: { title: t('common.undo'), onPress: () => attempt(undo) },
-    });
+  return useCallback(
+    (text, undo) =>
+      showToast({
+        key: 'undo',
+        tone: 'info',
+        text,
+        action: { title: t('common.undo'), onPress: () => attempt(undo) },
+      }),
+    [t, attempt]
+  );
 }
