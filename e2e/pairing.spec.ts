@@ -90,6 +90,7 @@ test('pairing with a known child opens that child', async ({ bench, phone, sam }
 });
 
 test('Bluetooth off and denied have their own banners, and editing goes on', async ({
+  page,
   phone,
   phone2,
   sam,
@@ -102,6 +103,6 @@ test('Bluetooth off and denied have their own banners, and editing goes on', asy
   await renameCard(phone, 'Milk', 'Oat milk');
   await expect(phone.text('1 change waiting')).toBeVisible();
   await phone.tap('Open settings');
-  await phone.set('Allow bluetooth', true);
+  await page.getByLabel('Allow bluetooth').check();
   await sam.shows({ labels: ['Water', 'Oat milk', 'Bed'] });
 });

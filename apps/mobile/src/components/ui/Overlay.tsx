@@ -1,8 +1,9 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { themedStyles } from '../../theme';
 import { Direction } from './Direction';
+import { coverToasts } from './toasts';
 
 /** Null outside any overlay. */
 export const OverlayContext = createContext<'opening' | 'open' | null>(null);
@@ -17,6 +18,7 @@ export interface OverlayProps {
 export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const [state, setState] = useState<'opening' | 'open'>('opening');
+  useEffect(() => coverToasts(), []);
   // A view that is flattened away would take its escape gesture with it.
   const content = (
     <Direction collapsable={false} onAccessibilityEscape={onClose}>

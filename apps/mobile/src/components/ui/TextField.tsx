@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, themedStyles, typography, useTheme } from '../../theme';
@@ -14,6 +14,7 @@ interface InputProps extends TextInputProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  ref?: RefObject<TextInput | null>;
 }
 
 function Input({
@@ -22,17 +23,19 @@ function Input({
   before,
   after,
   autoFocus,
+  ref,
   ...props
 }: InputProps & { invalid?: boolean; before?: ReactNode; after?: ReactNode }): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
-  const input = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const input = ref ?? ownRef;
   const overlay = useContext(OverlayContext);
   // Android shows no keyboard for a dialog that is still opening.
   useEffect(() => {
     if (autoFocus && overlay === 'open') input.current?.focus();
-  }, [autoFocus, overlay]);
+  }, [autoFocus, overlay, input]);
 
   return (
     <Stack row gap="sm" style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>

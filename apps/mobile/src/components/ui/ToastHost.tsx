@@ -23,13 +23,15 @@ function finish(toast: Toast): void {
 function ToastView({ toast }: { toast: Toast }): ReactNode {
   const { t } = useTranslation();
   const { text, tone, action } = toast;
+  const waits = useToasts(({ covers }) => covers > 0 && toast.onSeen !== undefined);
   useEffect(() => {
+    if (waits) return;
     const timer = setTimeout(
       () => finish(toast),
       toast.tone === 'success' ? GOOD_NEWS_MS : LONGER_MS
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, waits]);
 
   const act = (): void => {
     finish(toast);

@@ -20,5 +20,5 @@ export { Stack } from './Stack';
 export { Text } from './Text';
 export { SearchField, TextField } from './TextField';
 export { ToastHost } from './ToastHost';
-export { showToast, withdrawToast } from './toasts';
+export { coverToasts, showToast, withdrawToast } from './toasts';
 export { Touchable } from './Touchable';

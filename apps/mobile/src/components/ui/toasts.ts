@@ -12,7 +12,16 @@ export interface Toast {
   readonly onSeen?: () => void;
 }
 
-export const useToasts = create<{ toasts: readonly Toast[] }>(() => ({ toasts: [] }));
+export const useToasts = create<{ toasts: readonly Toast[]; covers: number }>(() => ({
+  toasts: [],
+  covers: 0,
+}));
+
+/** Marks the toasts as out of sight, until the returned function is called. */
+export function coverToasts(): () => void {
+  useToasts.setState(({ covers }) => ({ covers: covers + 1 }));
+  return () => useToasts.setState(({ covers }) => ({ covers: covers - 1 }));
+}
 
 export function keyOf({ key, text }: Toast): string {
   return key ?? text;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { coverToasts } from '../../../components/ui';
 import type { PhotoSource } from '../../../platform/photos';
 import { useApp } from '../../shared/hooks/useApp';
 import { useChild } from '../../shared/hooks/useChild';
@@ -21,7 +22,7 @@ export function usePhotos(): PhotoTools {
 
   async function intoScratch(make: (path: string) => Promise<boolean>): Promise<string | null> {
     const path = media.scratchPath('image');
-    return (await make(path)) ? path : null;
+    return (await make(path).finally(coverToasts())) ? path : null;
   }
 
   return {

@@ -1,6 +1,7 @@
 import { cleanText, LIMITS } from '@cardlark/protocol';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Badge, Button, showToast, Stack, Text, TextField } from '../../../components/ui';
 import type { Draft } from '../../../sync/types';
 import { useCramped } from '../../../theme';
@@ -22,6 +23,7 @@ export function DoneStep({ draft }: { draft: Draft }): ReactNode {
   // Held here as well, so that what is typed stays on the screen even when it cannot be stored.
   const [label, setLabel] = useState(draft.label);
   const { error, check } = useTextRule(label, LIMITS.labelLength);
+  const field = useRef<TextInput>(null);
   const { sceneIds } = draft;
 
   function type(text: string): void {
@@ -36,7 +38,11 @@ export function DoneStep({ draft }: { draft: Draft }): ReactNode {
   }
 
   function save(addAnother: boolean): void {
-    if (!check()) return;
+    if (!check()) {
+      // Taking the focus anew scrolls the field, and so its error, into view.
+      field.current?.blur();
+      return field.current?.focus();
+    }
     attempt(() => {
       if (label !== draft.label) edits.update({ label });
       if (!edits.save()) return;
@@ -76,6 +82,7 @@ export function DoneStep({ draft }: { draft: Draft }): ReactNode {
         </Stack>
       </Stack>
       <TextField
+        ref={field}
         autoFocus
         label={t('card.label')}
         value={label}
