@@ -73,6 +73,7 @@ export interface ChildState extends LinkStatus {
   /** The scene that the child's device last said it shows. */
   readonly shownSceneId: string | null;
   readonly waitingCount: number;
+  /** It can grow in place, so select what it has, not the set. */
   readonly unsentCardIds: ReadonlySet<string>;
   /** Newest first, by this phone's clock. A tap can name a deleted or unknown card. */
   readonly taps: readonly Tap[];

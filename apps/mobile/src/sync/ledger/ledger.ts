@@ -21,6 +21,7 @@ import {
 import type { ChildState } from '../types';
 import { dueNotices } from './noticeRules';
 import { project } from './projection';
+import { tallyUnsent, type Unsent } from './unsent';
 
 export type LedgerView = Pick<
   ChildState,
@@ -61,6 +62,7 @@ export class Ledger {
   ops: readonly PendingOp[];
   draft: Draft | null;
   private notices: Map<string, Notice>;
+  private unsent: Unsent;
   private due: readonly Notice[] = [];
 
   constructor(
@@ -75,6 +77,7 @@ export class Ledger {
     this.draft = readDraft(database, childId);
     this.notices = new Map(readNotices(database, childId).map((notice) => [notice.id, notice]));
     this.library = applyEdits(this.records, this.ops);
+    this.unsent = tallyUnsent(this.waiting());
   }
 
   /** The ops that the child's device has not answered. */
@@ -91,16 +94,12 @@ export class Ledger {
   }
 
   view(): LedgerView {
-    const waiting = this.waiting();
-    const unsentCardIds = new Set<string>();
-    for (const { op } of waiting) if (op.op === 'card.upsert') unsentCardIds.add(op.card.id);
     const due = dueNotices([...this.notices.values()], this.records, this.mark.libraryVersion);
     if (!dequal(due, this.due)) this.due = due;
     return {
       library: this.library,
       shownSceneId: this.acknowledged().settings.activeSceneId,
-      waitingCount: waiting.length,
-      unsentCardIds,
+      ...this.unsent,
       notices: this.due,
       draft: this.draft,
       hasRecords: this.mark.hasRecords,
@@ -120,10 +119,11 @@ export class Ledger {
       draft = this.draft,
     } = entry;
     const dropped = new Set(entry.dropOps?.map(({ id }) => id));
-    this.ops = this.ops
-      .filter(({ id }) => !dropped.has(id))
-      .map((pending) => (pending.id === updateOp?.id ? updateOp : pending))
-      .concat(addOps);
+    if (dropped.size > 0) this.ops = this.ops.filter(({ id }) => !dropped.has(id));
+    if (updateOp) this.ops = this.ops.map((old) => (old.id === updateOp.id ? updateOp : old));
+    this.ops = this.ops.concat(addOps);
+    this.unsent =
+      dropped.size > 0 || updateOp ? tallyUnsent(this.waiting()) : tallyUnsent(addOps, this.unsent);
     this.mark = entry.mark ?? this.mark;
     this.lastSeq = entry.lastSeq ?? this.lastSeq;
     this.draft = draft;
