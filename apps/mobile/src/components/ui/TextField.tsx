@@ -1,4 +1,12 @@
-import { useContext, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import {
+  startTransition,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, themedStyles, typography, useTheme } from '../../theme';
@@ -81,14 +89,24 @@ export function TextField({
   );
 }
 
-export function SearchField(props: InputProps): ReactNode {
+interface SearchFieldProps {
+  label: string;
+  testID?: string;
+  onSearch: (query: string) => void;
+}
+
+/** Holds its own text, so that a keystroke shows before the results are drawn. */
+export function SearchField({ onSearch, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const [text, setText] = useState('');
+
+  function type(typed: string): void {
+    setText(typed);
+    startTransition(() => onSearch(typed.trim()));
+  }
+
   const clear = (
-    <IconButton
-      icon="close"
-      title={t('common.clearSearch')}
-      onPress={() => props.onChangeText('')}
-    />
+    <IconButton icon="close" title={t('common.clearSearch')} onPress={() => type('')} />
   );
   return (
     <Input
@@ -97,7 +115,9 @@ export function SearchField(props: InputProps): ReactNode {
       autoCorrect={false}
       autoCapitalize="none"
       before={<Icon name="search" size={20} />}
-      after={props.value !== '' && clear}
+      after={text !== '' && clear}
+      value={text}
+      onChangeText={type}
       {...props}
     />
   );

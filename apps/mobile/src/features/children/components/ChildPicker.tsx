@@ -42,7 +42,7 @@ export function ChildPicker({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet
       title={t('children.title')}
       onClose={onClose}
-      top={<SearchField label={t('children.search')} value={query} onChangeText={setQuery} />}
+      top={<SearchField label={t('children.search')} onSearch={setQuery} />}
       items={searchIn(children, ({ store }) => store.getState().name)(query)}
       renderItem={(child) => (
         <ChildRow

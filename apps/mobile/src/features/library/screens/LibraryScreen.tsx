@@ -28,41 +28,24 @@ export function LibraryScreen(): ReactNode {
     2,
     Math.floor(Math.min(width, size.column) / (LEAST_CARD_WIDTH * fontScale))
   );
-  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
   const [filterId, setFilterId] = useState('');
   const filters = useCardFilters();
   const filter = filters.find(({ id }) => id === filterId) ?? filters[0];
-  const { matches, query } = useCardSearch(typed);
+  const matches = useCardSearch(query);
   const cards = useMemo(() => filter.keeps?.(matches) ?? matches, [filter, matches]);
 
-  // Kept apart from the field, so that a keystroke shows before the grid is drawn again.
-  const grid = useMemo(() => {
-    const action = filter.keeps && { title: t('library.showAll'), onPress: () => setFilterId('') };
-    const empty =
-      action && !query ? (
-        <EmptyState icon="filter" title={t('library.emptyFilter')} action={action} />
-      ) : (
-        <NoCards query={query} action={action} />
-      );
-    return (
-      <CardGrid
-        cards={cards}
-        columns={columns}
-        subject={`${filter.id} ${query}`}
-        Cell={LibraryCard}
-        empty={empty}
-      />
+  const action = filter.keeps && { title: t('library.showAll'), onPress: () => setFilterId('') };
+  const empty =
+    action && !query ? (
+      <EmptyState icon="filter" title={t('library.emptyFilter')} action={action} />
+    ) : (
+      <NoCards query={query} action={action} />
     );
-  }, [t, cards, columns, filter, query]);
 
   const top = (
     <>
-      <SearchField
-        testID="library-search"
-        label={t('library.search')}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <SearchField testID="library-search" label={t('library.search')} onSearch={setQuery} />
       <Stack wrap spread gap="xs">
         <SceneFilter filters={filters} value={filter} onChange={setFilterId} />
         <LiveText variant="label" colour="secondary">
@@ -73,7 +56,13 @@ export function LibraryScreen(): ReactNode {
   );
   return (
     <Screen list header={<Header title={t('library.title')} />} top={top}>
-      {grid}
+      <CardGrid
+        cards={cards}
+        columns={columns}
+        subject={`${filter.id} ${query}`}
+        Cell={LibraryCard}
+        empty={empty}
+      />
       <View style={useStyles().floating}>
         <Button {...useNewCard()} />
       </View>

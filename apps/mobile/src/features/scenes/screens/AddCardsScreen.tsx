@@ -42,8 +42,8 @@ export function AddCardsScreen({ navigation, route }: ScreenProps<'AddCards'>): 
   const { sceneId } = route.params;
   const scene = useScene(sceneId);
   const members = useMemo(() => new Set(scene?.cardIds), [scene]);
-  const [typed, setTyped] = useState('');
-  const { matches, query } = useCardSearch(typed);
+  const [query, setQuery] = useState('');
+  const matches = useCardSearch(query);
   const list = useListReset<Card>(query);
 
   const [ticked, setTicked] = useState<string[]>([]);
@@ -68,7 +68,7 @@ export function AddCardsScreen({ navigation, route }: ScreenProps<'AddCards'>): 
     <Screen
       list
       header={<Header title={t('editor.addCards')} />}
-      top={<SearchField label={t('library.search')} value={typed} onChangeText={setTyped} />}
+      top={<SearchField label={t('library.search')} onSearch={setQuery} />}
       footer={
         <Button
           title={t('editor.addCount', { count })}
