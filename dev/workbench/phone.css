@@ -40,3 +40,8 @@ body,
   display: flex !important;
   visibility: hidden;
 }
+
+/* On a touch screen the browser would take the drag for a scroll. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}
