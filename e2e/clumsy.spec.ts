@@ -28,14 +28,14 @@ test("a double tap on a scene opens it, and does not show it on the child's devi
   phone,
   sam,
 }) => {
+  await phone.swipe(-220);
+  await expect(phone.text("Sam sees 'Transport'")).toBeVisible();
   await sam.leave();
-  await phone.tap('Scenes', /^Transport/);
+  await phone.tap('Scenes', /^Home/);
   const show = phone.role('button', "Show on the child's device");
   const box = await show.boundingBox();
   await phone.tap('Back');
-  await page.mouse.dblclick(
-    ...overlap(box, await phone.role('button', /^Transport/).boundingBox())
-  );
+  await page.mouse.dblclick(...overlap(box, await phone.role('button', /^Home/).boundingBox()));
   await expect(show).toBeVisible();
   await phone.tap('Back', 'Back');
   await expect(phone.text('0 changes waiting')).toBeVisible();

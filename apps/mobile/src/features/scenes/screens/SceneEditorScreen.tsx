@@ -74,8 +74,8 @@ export function SceneEditorScreen({ navigation, route }: ScreenProps<'SceneEdito
       }
       top={
         <Stack gap="xs">
-          <Segments role="tab" label={scene.name} options={tabs} value={tab} onChange={setTab} />
           <ShowScene sceneId={sceneId} />
+          <Segments role="tab" label={scene.name} options={tabs} value={tab} onChange={setTab} />
         </Stack>
       }
       footer={
