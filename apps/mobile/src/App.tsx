@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Direction, ToastHost } from './components/ui';
 import { NoticeToasts } from './features/children/components/NoticeToasts';
 import { FailureScreen } from './features/home/screens/FailureScreen';
-import { AppContext, type AppServices } from './features/shared/hooks/useApp';
+import { AppContext, type AppServices } from './features/common/hooks/useApp';
 import { LanguageProvider } from './localization/LanguageProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Platform } from './platform/platform';

@@ -16,8 +16,8 @@ import { SceneEditorScreen } from '../features/scenes/screens/SceneEditorScreen'
 import { ScenesScreen } from '../features/scenes/screens/ScenesScreen';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { ChildSettingsScreen } from '../features/settings/screens/ChildSettingsScreen';
-import { useCompanionState } from '../features/shared/hooks/useApp';
-import { ChildContext } from '../features/shared/hooks/useChild';
+import { useCompanionState } from '../features/common/hooks/useApp';
+import { ChildContext } from '../features/common/hooks/useChild';
 import { useTheme } from '../theme';
 import type { Routes } from './routes';
 

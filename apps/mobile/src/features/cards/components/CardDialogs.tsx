@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/ui';
-import { ConfirmForm, NameForm } from '../../shared/components/DialogForms';
-import { useChild, useChildName } from '../../shared/hooks/useChild';
+import { ConfirmForm, NameForm } from '../../common/components/DialogForms';
+import { useChild, useChildName } from '../../common/hooks/useChild';
 import { useDuplicateHint } from '../hooks/useDuplicateHint';
 
 interface CardDialogProps {

@@ -2,7 +2,7 @@ import { scenesWithCard } from '@cardlark/protocol';
 import { useRef, type ReactNode } from 'react';
 import type { Undo } from '../../../sync/types';
 import { SceneChecklist } from '../../scenes/components/SceneChecklist';
-import { useChild, useChildState } from '../../shared/hooks/useChild';
+import { useChild, useChildState } from '../../common/hooks/useChild';
 
 export function CardScenes({ cardId }: { cardId: string }): ReactNode {
   const { scenes } = useChild();

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Stack } from '../../../components/ui';
 import type { PhotoSource } from '../../../platform/photos';
-import { DeniedBanner } from '../../shared/components/PermissionBanners';
-import { usePermission } from '../../shared/hooks/usePermission';
-import { useSubmit } from '../../shared/hooks/useSubmit';
+import { DeniedBanner } from '../../common/components/PermissionBanners';
+import { usePermission } from '../../common/hooks/usePermission';
+import { useSubmit } from '../../common/hooks/useSubmit';
 import { usePhotos } from '../hooks/usePhotos';
 
 /** `onPicked` gets the scratch path of the photo, not yet cropped. */

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Banner, Button, ProgressBar, Stack, Text } from '../../../components/ui';
 import { size } from '../../../theme';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { DeniedBanner } from '../../shared/components/PermissionBanners';
-import { usePermission } from '../../shared/hooks/usePermission';
-import { usePlay } from '../../shared/hooks/usePlay';
+import { CardPicture } from '../../common/components/CardPicture';
+import { DeniedBanner } from '../../common/components/PermissionBanners';
+import { usePermission } from '../../common/hooks/usePermission';
+import { usePlay } from '../../common/hooks/usePlay';
 import type { Recorder } from '../hooks/useRecorder';
 import { RecordButton } from './RecordButton';
 

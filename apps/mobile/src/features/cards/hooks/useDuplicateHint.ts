@@ -1,7 +1,7 @@
 import { liveCards, nameKey } from '@cardlark/protocol';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChildState } from '../../shared/hooks/useChild';
+import { useChildState } from '../../common/hooks/useChild';
 
 /** Warns of a label that another card has. Such a label is still allowed. */
 export function useDuplicateHint(ownId?: string): (label: string) => string | undefined {

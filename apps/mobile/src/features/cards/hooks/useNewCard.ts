@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../../components/ui';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useChild } from '../../shared/hooks/useChild';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useChild } from '../../common/hooks/useChild';
 
 /** Opens the wizard, with a scene ticked if one is given. An unfinished card is taken up again. */
 export function useNewCard(sceneId?: string): Action {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { coverToasts } from '../../../components/ui';
 import type { PhotoSource } from '../../../platform/photos';
-import { useApp } from '../../shared/hooks/useApp';
-import { useChild } from '../../shared/hooks/useChild';
+import { useApp } from '../../common/hooks/useApp';
+import { useChild } from '../../common/hooks/useChild';
 
 /** Each resolves with a scratch path, or with null if the user cancels. */
 interface PhotoTools {

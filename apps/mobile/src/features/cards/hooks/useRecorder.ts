@@ -1,9 +1,9 @@
 import { LIMITS } from '@cardlark/protocol';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Recording, RecordingProgress } from '../../../platform/audio';
-import { useApp, useForeground } from '../../shared/hooks/useApp';
-import { useChild } from '../../shared/hooks/useChild';
-import { useSubmit } from '../../shared/hooks/useSubmit';
+import { useApp, useForeground } from '../../common/hooks/useApp';
+import { useChild } from '../../common/hooks/useChild';
+import { useSubmit } from '../../common/hooks/useSubmit';
 
 const SHORTEST_MS = 400;
 /** Stopping takes a moment, and the clip must end within the limit. */

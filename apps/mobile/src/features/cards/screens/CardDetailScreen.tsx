@@ -14,10 +14,10 @@ import {
 } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
 import { space } from '../../../theme';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { GoneScreen } from '../../shared/components/GoneScreen';
-import { useCard, useChildState, useMediaPath } from '../../shared/hooks/useChild';
-import { usePlay } from '../../shared/hooks/usePlay';
+import { CardPicture } from '../../common/components/CardPicture';
+import { GoneScreen } from '../../common/components/GoneScreen';
+import { useCard, useChildState, useMediaPath } from '../../common/hooks/useChild';
+import { usePlay } from '../../common/hooks/usePlay';
 import { DeleteCardDialog, RenameCardDialog } from '../components/CardDialogs';
 import { CardScenes } from '../components/CardScenes';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChild, useChildState } from '../../shared/hooks/useChild';
+import { useChild, useChildState } from '../../common/hooks/useChild';
 import { LeaveGuard } from '../components/LeaveGuard';
 import { DoneStep } from '../wizard/DoneStep';
 import { PictureSteps } from '../wizard/PictureSteps';

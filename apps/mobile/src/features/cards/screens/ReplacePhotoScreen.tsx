@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen, showToast, Stack } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { GoneScreen } from '../../shared/components/GoneScreen';
-import { useApp } from '../../shared/hooks/useApp';
-import { useCard, useChild } from '../../shared/hooks/useChild';
+import { CardPicture } from '../../common/components/CardPicture';
+import { GoneScreen } from '../../common/components/GoneScreen';
+import { useApp } from '../../common/hooks/useApp';
+import { useCard, useChild } from '../../common/hooks/useChild';
 import { PhotoChooser } from '../components/PhotoChooser';
 import { usePhotos } from '../hooks/usePhotos';
 

@@ -6,11 +6,11 @@ import { Badge, Button, showToast, Stack, Text, TextField } from '../../../compo
 import type { Draft } from '../../../sync/types';
 import { useCramped } from '../../../theme';
 import { SceneChecklist } from '../../scenes/components/SceneChecklist';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { useApp } from '../../shared/hooks/useApp';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useChild, useChildName } from '../../shared/hooks/useChild';
-import { useTextRule } from '../../shared/hooks/useTextRule';
+import { CardPicture } from '../../common/components/CardPicture';
+import { useApp } from '../../common/hooks/useApp';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useChild, useChildName } from '../../common/hooks/useChild';
+import { useTextRule } from '../../common/hooks/useTextRule';
 import { useDuplicateHint } from '../hooks/useDuplicateHint';
 import { WizardStep } from './WizardStep';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui';
 import type { Draft } from '../../../sync/types';
-import { useChild, useMediaPath } from '../../shared/hooks/useChild';
+import { useChild, useMediaPath } from '../../common/hooks/useChild';
 import { SoundRecorder } from '../components/SoundRecorder';
 import { useRecorder } from '../hooks/useRecorder';
 import { useGoToStep, WizardStep } from './WizardStep';

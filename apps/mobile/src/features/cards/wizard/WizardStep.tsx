@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, LiveText, ProgressBar, Screen, Stack } from '../../../components/ui';
 import type { Draft } from '../../../sync/types';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useChild } from '../../shared/hooks/useChild';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useChild } from '../../common/hooks/useChild';
 
 const STEPS = ['photo', 'crop', 'record', 'done'] as const;
 

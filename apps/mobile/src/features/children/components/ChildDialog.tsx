@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, Menu } from '../../../components/ui';
 import type { Child } from '../../../sync/types';
-import { ConfirmForm, NameForm } from '../../shared/components/DialogForms';
-import { useApp } from '../../shared/hooks/useApp';
-import { useStateOf } from '../../shared/hooks/useChild';
+import { ConfirmForm, NameForm } from '../../common/components/DialogForms';
+import { useApp } from '../../common/hooks/useApp';
+import { useStateOf } from '../../common/hooks/useChild';
 
 export type ChildTask = 'menu' | 'rename' | 'unpair';
 

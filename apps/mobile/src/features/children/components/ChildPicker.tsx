@@ -15,8 +15,8 @@ import {
 } from '../../../components/ui';
 import { searchIn } from '../../../localization/search';
 import type { Child } from '../../../sync/types';
-import { useApp, useCompanionState } from '../../shared/hooks/useApp';
-import { useChild, useStateOf } from '../../shared/hooks/useChild';
+import { useApp, useCompanionState } from '../../common/hooks/useApp';
+import { useChild, useStateOf } from '../../common/hooks/useChild';
 import { CONNECTION_LOOKS } from '../connectionLooks';
 import { ChildDialog } from './ChildDialog';
 

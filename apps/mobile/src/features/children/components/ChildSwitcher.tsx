@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/ui';
 import { space } from '../../../theme';
-import { useChildName } from '../../shared/hooks/useChild';
+import { useChildName } from '../../common/hooks/useChild';
 import { ChildPicker } from './ChildPicker';
 
 /** The current child's name, which opens the picker. */

@@ -2,9 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast, withdrawToast } from '../../../components/ui';
 import type { Child, Notice } from '../../../sync/types';
-import { useCompanionState, useForeground } from '../../shared/hooks/useApp';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useStateOf } from '../../shared/hooks/useChild';
+import { useCompanionState, useForeground } from '../../common/hooks/useApp';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useStateOf } from '../../common/hooks/useChild';
 
 /** Tells the user of every edit of theirs that did not hold, for whichever child. */
 export function NoticeToasts(): ReactNode {

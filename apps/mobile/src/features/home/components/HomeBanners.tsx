@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui';
-import { BluetoothBanner } from '../../shared/components/PermissionBanners';
-import { useChildName, useChildState } from '../../shared/hooks/useChild';
+import { BluetoothBanner } from '../../common/components/PermissionBanners';
+import { useChildName, useChildState } from '../../common/hooks/useChild';
 
 /** Whatever needs the caregiver's attention. */
 export function HomeBanners(): ReactNode {

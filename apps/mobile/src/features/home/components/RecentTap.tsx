@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconTile, showToast, Text, Touchable } from '../../../components/ui';
 import { timeAgo } from '../../../localization/times';
 import { size, space } from '../../../theme';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { useChildState, useMediaPath } from '../../shared/hooks/useChild';
-import { usePlay } from '../../shared/hooks/usePlay';
+import { CardPicture } from '../../common/components/CardPicture';
+import { useChildState, useMediaPath } from '../../common/hooks/useChild';
+import { usePlay } from '../../common/hooks/usePlay';
 import { TickingText } from './TickingText';
 
 export function RecentTap({ tap, greyed }: { tap: Tap; greyed: boolean }): ReactNode {

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Panel, SectionTitle, Stack, Text } from '../../../components/ui';
 import { lastSeen } from '../../../localization/times';
 import { space } from '../../../theme';
-import { useApp } from '../../shared/hooks/useApp';
-import { useChildState } from '../../shared/hooks/useChild';
+import { useApp } from '../../common/hooks/useApp';
+import { useChildState } from '../../common/hooks/useChild';
 import { RecentTap } from './RecentTap';
 import { TickingText } from './TickingText';
 

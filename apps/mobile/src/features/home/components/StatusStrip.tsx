@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, LiveText, Stack, TintedArea } from '../../../components/ui';
 import { CONNECTION_LOOKS } from '../../children/connectionLooks';
-import { useChildState } from '../../shared/hooks/useChild';
+import { useChildState } from '../../common/hooks/useChild';
 
 export function StatusStrip(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { Text } from '../../../components/ui';
-import { useApp } from '../../shared/hooks/useApp';
+import { useApp } from '../../common/hooks/useApp';
 
 function everySecond(tick: () => void): () => void {
   const timer = setInterval(tick, 1000);

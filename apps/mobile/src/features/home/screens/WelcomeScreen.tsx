@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Header, IconTile, Panel, Screen, Stack, Text } from '../../../components/ui';
-import { Logo } from '../../shared/components/Logo';
-import { BluetoothBanner } from '../../shared/components/PermissionBanners';
+import { Logo } from '../../common/components/Logo';
+import { BluetoothBanner } from '../../common/components/PermissionBanners';
 
 const STEPS = [
   { icon: 'camera', key: 'photo', tone: 'brand' },

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile, Stack, Text, Touchable } from '../../../components/ui';
 import { radius, space, themedStyles } from '../../../theme';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { useChildState } from '../../shared/hooks/useChild';
+import { CardPicture } from '../../common/components/CardPicture';
+import { useChildState } from '../../common/hooks/useChild';
 
 const MARK = 26;
 

@@ -1,7 +1,7 @@
 import type { Card, Scene } from '@cardlark/protocol';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScenes } from '../../shared/hooks/useChild';
+import { useScenes } from '../../common/hooks/useChild';
 
 export interface CardFilter {
   readonly id: string;

@@ -2,7 +2,7 @@ import { liveCards, type Card } from '@cardlark/protocol';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { searchIn } from '../../../localization/search';
-import { useChildState } from '../../shared/hooks/useChild';
+import { useChildState } from '../../common/hooks/useChild';
 
 /** The cards that match, sorted by label as the phone's language sorts. */
 export function useCardSearch(query: string): Card[] {

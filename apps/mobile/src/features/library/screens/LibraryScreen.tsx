@@ -12,7 +12,7 @@ import {
 } from '../../../components/ui';
 import { radius, size, space, themedStyles } from '../../../theme';
 import { useNewCard } from '../../cards/hooks/useNewCard';
-import { CardGrid } from '../../shared/components/CardGrid';
+import { CardGrid } from '../../common/components/CardGrid';
 import { LibraryCard } from '../components/LibraryCard';
 import { NoCards } from '../components/NoCards';
 import { SceneFilter } from '../components/SceneFilter';

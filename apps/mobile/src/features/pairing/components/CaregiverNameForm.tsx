@@ -2,7 +2,7 @@ import { LIMITS } from '@cardlark/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, TextField } from '../../../components/ui';
-import { useTextRule } from '../../shared/hooks/useTextRule';
+import { useTextRule } from '../../common/hooks/useTextRule';
 
 interface CaregiverNameFormProps {
   child: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui';
-import { describeError } from '../../shared/hooks/useAttempt';
+import { describeError } from '../../common/hooks/useAttempt';
 import type { PairingProblem } from '../hooks/usePairing';
 
 interface PairingStatusProps {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/ui';
 import type { QrViewProps } from '../../../platform/qrView';
 import { radius, themedStyles } from '../../../theme';
-import { useApp } from '../../shared/hooks/useApp';
+import { useApp } from '../../common/hooks/useApp';
 
 export function ScanTab({
   live,

@@ -2,7 +2,7 @@ import { readQrPayload, type PairingRequest } from '@cardlark/protocol';
 import { useEffect, useRef, useState } from 'react';
 import { PairingError, type PairingFailure } from '../../../link/types';
 import type { Pairing } from '../../../sync/types';
-import { useApp } from '../../shared/hooks/useApp';
+import { useApp } from '../../common/hooks/useApp';
 
 export type PairingProblem = Exclude<PairingFailure, 'cancelled'> | 'foreign' | { error: unknown };
 

@@ -12,8 +12,8 @@ import {
 } from '../../../components/ui';
 import { duration } from '../../../localization/times';
 import type { ScreenProps } from '../../../navigation/routes';
-import { BluetoothBanner } from '../../shared/components/PermissionBanners';
-import { useChild, useChildName, useChildState } from '../../shared/hooks/useChild';
+import { BluetoothBanner } from '../../common/components/PermissionBanners';
+import { useChild, useChildName, useChildState } from '../../common/hooks/useChild';
 
 export function InitialSyncScreen({ navigation }: ScreenProps<'InitialSync'>): ReactNode {
   const { t, i18n } = useTranslation();

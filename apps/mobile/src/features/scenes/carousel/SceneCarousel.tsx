@@ -10,7 +10,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useRightToLeft } from '../../../components/ui';
 import { size, space } from '../../../theme';
-import { useChildState } from '../../shared/hooks/useChild';
+import { useChildState } from '../../common/hooks/useChild';
 import { SceneTile } from './SceneTile';
 import { TAP_SLOP, useCarousel } from './useCarousel';
 

@@ -1,9 +1,9 @@
 import { CARD_COLUMNS, type Card } from '@cardlark/protocol';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Direction, Stack, Text } from '../../../components/ui';
-import { CardGrid, SmallCardGrid } from '../../shared/components/CardGrid';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { useChildState } from '../../shared/hooks/useChild';
+import { CardGrid, SmallCardGrid } from '../../common/components/CardGrid';
+import { CardPicture } from '../../common/components/CardPicture';
+import { useChildState } from '../../common/hooks/useChild';
 
 const PreviewCard = memo(function PreviewCard({ card }: { card: Card }): ReactNode {
   return (

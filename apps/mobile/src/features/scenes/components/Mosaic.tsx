@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Direction } from '../../../components/ui';
 import { radius, space, themedStyles } from '../../../theme';
-import { CardPicture } from '../../shared/components/CardPicture';
+import { CardPicture } from '../../common/components/CardPicture';
 import { useSceneCards } from '../hooks/useSceneCards';
 
 interface MosaicProps {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui';
-import { useChildName } from '../../shared/hooks/useChild';
+import { useChildName } from '../../common/hooks/useChild';
 import { useNewScene } from '../hooks/useNewScene';
 
 export function NoScenes(): ReactNode {

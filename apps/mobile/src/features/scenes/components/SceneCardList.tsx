@@ -10,9 +10,9 @@ import {
   useMoveItems,
   type SortableRowProps,
 } from '../../../components/ui';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { useAttempt, useOfferUndo } from '../../shared/hooks/useAttempt';
-import { useCard, useChild } from '../../shared/hooks/useChild';
+import { CardPicture } from '../../common/components/CardPicture';
+import { useAttempt, useOfferUndo } from '../../common/hooks/useAttempt';
+import { useCard, useChild } from '../../common/hooks/useChild';
 import { useSceneCards } from '../hooks/useSceneCards';
 
 function CardRow({ id, sorting }: SortableRowProps): ReactNode {

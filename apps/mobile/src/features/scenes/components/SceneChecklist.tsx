@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, CheckRow, LiveText, Panel, SectionTitle, Stack } from '../../../components/ui';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useChildName, useScenes } from '../../shared/hooks/useChild';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useChildName, useScenes } from '../../common/hooks/useChild';
 import { useNewScene } from '../hooks/useNewScene';
 
 /** The rest wait behind a button, so that 50 scenes do not bury what follows the list. */

@@ -2,9 +2,9 @@ import { fallbackScene } from '@cardlark/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, Menu, showToast, useMoveItems } from '../../../components/ui';
-import { ConfirmForm } from '../../shared/components/DialogForms';
-import { useAttempt, useOfferUndo } from '../../shared/hooks/useAttempt';
-import { useChild, useChildState, useScene } from '../../shared/hooks/useChild';
+import { ConfirmForm } from '../../common/components/DialogForms';
+import { useAttempt, useOfferUndo } from '../../common/hooks/useAttempt';
+import { useChild, useChildState, useScene } from '../../common/hooks/useChild';
 import { useSceneIds } from '../hooks/useSceneSummary';
 import { SceneNameForm } from './SceneNameForm';
 

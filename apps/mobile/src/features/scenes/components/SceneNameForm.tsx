@@ -1,8 +1,8 @@
 import { isSceneNameTaken, type Scene } from '@cardlark/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameForm } from '../../shared/components/DialogForms';
-import { useChildState } from '../../shared/hooks/useChild';
+import { NameForm } from '../../common/components/DialogForms';
+import { useChildState } from '../../common/hooks/useChild';
 
 interface SceneNameFormProps {
   /** Absent for a new scene. */

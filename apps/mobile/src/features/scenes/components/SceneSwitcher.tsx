@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Panel, Row, SectionTitle, Sheet, Stack } from '../../../components/ui';
-import { useChildName } from '../../shared/hooks/useChild';
+import { useChildName } from '../../common/hooks/useChild';
 import { SceneCarousel } from '../carousel/SceneCarousel';
 import { useSceneRow } from '../hooks/useSceneRow';
 import { useSceneIds } from '../hooks/useSceneSummary';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, LiveText, Stack, type Action } from '../../../components/ui';
 import { size } from '../../../theme';
-import { useChildName, useChildState } from '../../shared/hooks/useChild';
+import { useChildName, useChildState } from '../../common/hooks/useChild';
 
 /** Says in words what is on the child's screen, wherever the carousel is. */
 export function WhatChildSees({ undo }: { undo: Action | null }): ReactNode {

@@ -2,7 +2,7 @@ import { LIMITS, liveScenes } from '@cardlark/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, showToast, type Action } from '../../../components/ui';
-import { useChild } from '../../shared/hooks/useChild';
+import { useChild } from '../../common/hooks/useChild';
 import { SceneNameForm } from '../components/SceneNameForm';
 
 /** The action that asks for a new scene's name, and its dialog, which the caller has to show. */

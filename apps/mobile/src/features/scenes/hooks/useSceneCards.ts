@@ -1,5 +1,5 @@
 import { liveScene, sceneCards, type Card } from '@cardlark/protocol';
-import { useChildState } from '../../shared/hooks/useChild';
+import { useChildState } from '../../common/hooks/useChild';
 
 /** Something about a scene's cards. It draws again only when that has changed. */
 export function useSceneCards<Slice>(sceneId: string, select: (cards: Card[]) => Slice): Slice {

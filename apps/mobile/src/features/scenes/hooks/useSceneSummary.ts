@@ -1,6 +1,6 @@
 import { liveScenes, sceneCards } from '@cardlark/protocol';
 import type { ChildState } from '../../../sync/types';
-import { useChildState } from '../../shared/hooks/useChild';
+import { useChildState } from '../../common/hooks/useChild';
 
 /** `active` is only ever what the child's device has said that it shows. */
 export type SceneStatus = 'active' | 'sending' | 'waiting';

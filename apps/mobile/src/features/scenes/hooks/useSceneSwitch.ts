@@ -2,9 +2,9 @@ import { liveScene } from '@cardlark/protocol';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../../components/ui';
-import { useApp } from '../../shared/hooks/useApp';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useChild, useChildState } from '../../shared/hooks/useChild';
+import { useApp } from '../../common/hooks/useApp';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useChild, useChildState } from '../../common/hooks/useChild';
 
 const UNDO_MS = 8000;
 

@@ -8,11 +8,11 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { space } from '../../../theme';
 import { NoCards } from '../../library/components/NoCards';
 import { useCardSearch } from '../../library/hooks/useCardSearch';
-import { CardPicture } from '../../shared/components/CardPicture';
-import { GoneScreen } from '../../shared/components/GoneScreen';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useChild, useChildState, useScene } from '../../shared/hooks/useChild';
-import { useListReset } from '../../shared/hooks/useListReset';
+import { CardPicture } from '../../common/components/CardPicture';
+import { GoneScreen } from '../../common/components/GoneScreen';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useChild, useChildState, useScene } from '../../common/hooks/useChild';
+import { useListReset } from '../../common/hooks/useListReset';
 
 interface ChoiceProps {
   card: Card;

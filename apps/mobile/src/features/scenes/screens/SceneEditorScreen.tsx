@@ -5,8 +5,8 @@ import { Button, EmptyState, Header, Screen, Segments, Stack } from '../../../co
 import type { ScreenProps } from '../../../navigation/routes';
 import { size } from '../../../theme';
 import { useNewCard } from '../../cards/hooks/useNewCard';
-import { GoneScreen } from '../../shared/components/GoneScreen';
-import { useScene } from '../../shared/hooks/useChild';
+import { GoneScreen } from '../../common/components/GoneScreen';
+import { useScene } from '../../common/hooks/useChild';
 import { ChildScreenPreview } from '../components/ChildScreenPreview';
 import { SceneBadge } from '../components/SceneBadge';
 import { SceneCardList } from '../components/SceneCardList';

@@ -10,8 +10,8 @@ import {
   type SortableRowProps,
 } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useChild } from '../../shared/hooks/useChild';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useChild } from '../../common/hooks/useChild';
 import { NoScenes } from '../components/NoScenes';
 import { SceneDialog } from '../components/SceneDialog';
 import { useNewScene } from '../hooks/useNewScene';

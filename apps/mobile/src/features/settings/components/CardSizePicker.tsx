@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, SectionTitle, Segments, Stack, Text } from '../../../components/ui';
 import { ChildScreenPreview } from '../../scenes/components/ChildScreenPreview';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useChild, useChildName, useChildState } from '../../shared/hooks/useChild';
+import { useAttempt } from '../../common/hooks/useAttempt';
+import { useChild, useChildName, useChildState } from '../../common/hooks/useChild';
 
 export function CardSizePicker(): ReactNode {
   const { t } = useTranslation();

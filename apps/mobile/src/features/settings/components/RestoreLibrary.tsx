@@ -12,9 +12,9 @@ import {
   Text,
 } from '../../../components/ui';
 import type { Child } from '../../../sync/types';
-import { ConfirmForm } from '../../shared/components/DialogForms';
-import { useApp, useCompanionState } from '../../shared/hooks/useApp';
-import { useChild, useChildName, useChildState, useStateOf } from '../../shared/hooks/useChild';
+import { ConfirmForm } from '../../common/components/DialogForms';
+import { useApp, useCompanionState } from '../../common/hooks/useApp';
+import { useChild, useChildName, useChildState, useStateOf } from '../../common/hooks/useChild';
 
 /** For a device that replaces a lost or reset one. It shows only while the library is empty. */
 export function RestoreLibrary(): ReactNode {

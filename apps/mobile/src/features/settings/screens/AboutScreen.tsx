@@ -11,9 +11,9 @@ import {
   Text,
   type IconName,
 } from '../../../components/ui';
-import { Logo } from '../../shared/components/Logo';
-import { useApp } from '../../shared/hooks/useApp';
-import { useAttempt } from '../../shared/hooks/useAttempt';
+import { Logo } from '../../common/components/Logo';
+import { useApp } from '../../common/hooks/useApp';
+import { useAttempt } from '../../common/hooks/useAttempt';
 
 function Topic({
   icon,

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { ChildDialog, type ChildTask } from '../../children/components/ChildDialog';
-import { useChild, useChildName, useChildState } from '../../shared/hooks/useChild';
+import { useChild, useChildName, useChildState } from '../../common/hooks/useChild';
 import { CardSizePicker } from '../components/CardSizePicker';
 import { RestoreLibrary } from '../components/RestoreLibrary';
 
