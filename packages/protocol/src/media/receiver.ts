@@ -27,11 +27,9 @@ export class MediaReceiver {
     this.inTurn(() => this.sendWant(hashes));
   }
 
-  receive(frame: SessionFrameOf<'offer' | 'blob' | 'gone'>): void {
+  receive(frame: SessionFrameOf<'offer' | 'blob'>): void {
     if (frame.t === 'offer') {
       this.inTurn(() => this.answerOffer(frame));
-    } else if (frame.t === 'gone') {
-      this.inTurn(() => this.end(frame.hash, 'gone'));
     } else if (++this.unanswered > MAX_UNANSWERED_PIECES) {
       this.session.close(new Error('Too many pieces at once'));
     } else {

@@ -19,8 +19,6 @@ export class Downloads {
   private readonly receiver: MediaReceiver;
   private readonly gone = new Set<string>();
   private asked: string[] = [];
-  /** Asked for before the latest records came, so that a `gone` for them may be out of date. */
-  private askedEarlier = new Set<string>();
   private ranOutOfSpace = false;
   private run: { since: number; bytes: number } | null = null;
 
@@ -38,12 +36,13 @@ export class Downloads {
   /** New records can name a file that was gone. */
   recordsChanged(): void {
     this.gone.clear();
-    this.askedEarlier = new Set(this.asked);
     this.wake();
   }
 
   receive(frame: SessionFrameOf<'blob' | 'gone'>): void {
-    this.receiver.receive(frame);
+    // A `gone` must not wait behind pieces, or it could outlive the records that outdate it.
+    if (frame.t === 'gone') this.end(frame.hash, 'gone');
+    else this.receiver.receive(frame);
   }
 
   private async ask(): Promise<void> {
@@ -69,8 +68,7 @@ export class Downloads {
   private end(hash: string, outcome: TransferOutcome): void {
     const { demand, media, platform } = this.parts;
     this.asked = this.asked.filter((other) => other !== hash);
-    const outdated = this.askedEarlier.delete(hash);
-    if (outcome === 'gone' && !outdated) this.gone.add(hash);
+    if (outcome === 'gone') this.gone.add(hash);
     if (outcome === 'full') this.ranOutOfSpace = true;
     if (outcome === 'done' && this.run) {
       this.run.bytes += media.find(hash)?.size ?? 0;

@@ -159,6 +159,14 @@ describe('on a slow disk', () => {
     expect(child.media.path(hash)).not.toBeNull();
   });
 
+  test('a file that was already on its way is kept, though a `gone` has overtaken it', async () => {
+    const { clock, link, child, hash, blob, setSound } = await withSound();
+    link.script.want = () => [{ t: 'gone', hash }, blob];
+    setSound(hash);
+    await clock.advance(5000);
+    expect(child.media.path(hash)).not.toBeNull();
+  });
+
   test('a file that was asked for, came another way and was swept is asked for again', async () => {
     const { clock, link, phone, child, hash, blob, setSound } = await withSound();
     link.script.want = ({ items }) => (items.length > 0 ? [blob] : []);
