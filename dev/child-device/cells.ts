@@ -1,6 +1,7 @@
 import {
   CARD_FIELDS,
   effectOf,
+  liveCard,
   onlyOrdersScenes,
   type Library,
   type Op,
@@ -131,5 +132,6 @@ function sceneCardWrites(library: Library, op: OpOf<'scene.cards'>): Write[] {
     const needsCard = { ...reliesOn({ kind: 'card', id }, card), without };
     return card.deleted ? [needsCard] : [needsCard, member];
   });
-  return [reliesOn(subject, scene), ...memberships, ...orderCell(library, op, subject)];
+  const add = op.add?.filter((id) => liveCard(library, id));
+  return [reliesOn(subject, scene), ...memberships, ...orderCell(library, { ...op, add }, subject)];
 }

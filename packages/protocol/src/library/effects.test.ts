@@ -45,6 +45,21 @@ test.each([
   expect(shown(apply(start, cards('Home', change)))).toBe(expected);
 });
 
+test("waiting edits stay on screen over another's delete, once a later edit brings the record back", () => {
+  const pulled = apply(
+    start,
+    { op: 'card.delete', cardId: 'a' },
+    { op: 'scene.delete', sceneId: 'Park' }
+  );
+  const next = apply(
+    pulled,
+    cards('Park', { remove: ['d'], add: ['a'] }),
+    scene('Park'),
+    card('a')
+  );
+  expect(next.scenes.get('Park').cardIds).toEqual(['a']);
+});
+
 test('a deleted card is hidden and comes back in its place', () => {
   const deleted = apply(start, { op: 'card.delete', cardId: 'b' });
   expect([shown(deleted), shown(apply(deleted, card('b')))]).toEqual(['ac', 'abc']);

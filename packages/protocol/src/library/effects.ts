@@ -73,12 +73,13 @@ function deleteScene(library: Library, sceneId: string, updatedAt: string): Patc
   return { scenes, settings: { ...library.settings, activeSceneId } };
 }
 
+/** The referee refuses deleted records. Until it has, they may come back, and the edit with them. */
 function changeSceneCards(library: Library, op: OpOf<'scene.cards'>, updatedAt: string): Patch {
-  const scene = liveScene(library, op.sceneId);
+  const scene = library.scenes.get(op.sceneId);
   if (!scene) return {};
   const removed = new Set(op.remove);
   const kept = scene.cardIds.filter((id) => !removed.has(id));
-  const added = (op.add ?? []).filter((id) => liveCard(library, id));
+  const added = (op.add ?? []).filter((id) => library.cards.has(id));
   return { scenes: [{ ...scene, cardIds: reorder([...kept, ...added], op.order), updatedAt }] };
 }
 
