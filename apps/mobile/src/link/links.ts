@@ -69,7 +69,7 @@ export class Links {
       await this.platform.keystore.remove(childId);
     } finally {
       await Promise.race([goodbye, sleep(this.platform.clock, GOODBYE_MS)]);
-      await connection?.drop();
+      void connection?.drop();
     }
   }
 

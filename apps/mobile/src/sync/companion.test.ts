@@ -41,6 +41,16 @@ test('unpairing tells a connected device, and the phone can pair afresh', async 
   expect(home.outline[1]).toBe('Transport: Tram');
 });
 
+test('unpairing does not wait for a connection that is still being tried', async () => {
+  const { world, device, mum, phone } = await twoChildren();
+  phone.bluetooth.dropLinks();
+  await world.clock.until(() => mum.state.connection === 'connecting', 5000);
+  world.air.setInRange('Mum', 'Sam', false);
+  void phone.app.unpair(device.state.id);
+  await world.clock.advance(100);
+  expect(phone.hardware.listFiles().join()).not.toContain(device.state.id);
+});
+
 test.each(SYSTEMS)(
   'an unpairing that is killed at any write leaves all or nothing on %s',
   async (os) => {
