@@ -63,17 +63,17 @@ export class Claims {
     }
   }
 
-  /** The device has given its first final answer to an op, and now holds `library`. */
-  judged(who: string, { frame, reply }: Ruling, library: Library, version: number): void {
-    const carrier = carrierOf(frame);
-    const unsent = this.claims.filter(
-      ({ state, fact }) =>
-        (state === 'waiting' || state === 'takenBack') && fact.carrier === carrier
-    );
-    const madeAt = unsent.find(
+  /** The moment of the edit that an op carries, unless that has been judged already. */
+  madeAt(who: string, frame: Ruling['frame']): number | undefined {
+    return this.unsent(frame).find(
       (claim) => claim.who === who && claim.updatedAt === frame.updatedAt
     )?.madeAt;
-    const carried = unsent.filter((claim) => claim.madeAt === madeAt);
+  }
+
+  /** The device has given its first final answer to an op, and now holds `library`. */
+  judged(who: string, { frame, reply }: Ruling, library: Library, version: number): void {
+    const madeAt = this.madeAt(who, frame);
+    const carried = this.unsent(frame).filter((claim) => claim.madeAt === madeAt);
     if (!madeAt) return this.journal.fail('children stay apart', `${who} made no such edit here`);
 
     const contested = { version, moment: this.journal.moment() };
@@ -140,6 +140,14 @@ export class Claims {
           `${describe(claim)} is ${claim.state}, and nobody said so`
         );
     }
+  }
+
+  private unsent(frame: Ruling['frame']): Claim[] {
+    const carrier = carrierOf(frame);
+    return this.claims.filter(
+      ({ state, fact }) =>
+        (state === 'waiting' || state === 'takenBack') && fact.carrier === carrier
+    );
   }
 
   private outcomeOf(claim: Claim): string | null {

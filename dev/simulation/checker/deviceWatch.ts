@@ -18,7 +18,7 @@ export class DeviceWatch {
   readonly claims: Claims;
   /** Every card and scene that was made for this child. */
   readonly ownIds: Set<string>;
-  private readonly answered = new Set<string>();
+  private readonly answered = new Map<string, number>();
   private version: number;
 
   constructor(
@@ -56,7 +56,9 @@ export class DeviceWatch {
     const who = this.phoneNames.get(ruling.who) ?? ruling.who;
     const op = `${who}'s ${frame.op} ${carrierOf(frame)}`;
     const key = JSON.stringify({ ...frame, who, seq: null, sentAt: null, baseVersion: null });
-    const repeat = this.answered.has(key);
+    // A clock that jumps back can give a second, like edit the very date of the first.
+    const seq = this.answered.get(key);
+    const repeat = seq === frame.seq || (seq !== undefined && !this.claims.madeAt(who, frame));
     const answer = repeat ? 'repeat' : reply.t === 'ack' ? 'ack' : reply.reason;
     this.journal.note(
       `  ${name} answers ${op} (base ${frame.baseVersion}): ${answer}, v${version}`
@@ -65,7 +67,7 @@ export class DeviceWatch {
 
     if (repeat && version !== this.version) this.journal.fail('promise 2: no op applies twice', op);
     if (repeat || answer === 'missing') return;
-    this.answered.add(key);
+    this.answered.set(key, frame.seq);
     this.journal.count(`ops: ${frame.op}`);
     this.claims.judged(who, ruling, library, version);
   }
