@@ -15,6 +15,12 @@ export function readChildren(database: Database): ChildRow[] {
   );
 }
 
+export function readChildColumns<Row>(database: Database, childId: string, columns: string): Row {
+  const [row] = database.read<Row>(`SELECT ${columns} FROM children WHERE id = ?`, [childId]);
+  if (!row) throw new Error('No such child');
+  return row;
+}
+
 export function insertChild({ id, name, caregiverName }: ChildRow, pairedAt: string): Statement {
   return {
     // The row is already there when an earlier try stored it and then failed to make its folders.

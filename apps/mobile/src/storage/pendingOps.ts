@@ -1,5 +1,6 @@
 import type { Edit, Op } from '@cardlark/protocol';
 import type { Database, Statement } from '../platform/database';
+import { readChildColumns } from './children';
 
 /** An edit that is not yet settled. Its row goes once the pulled records show its outcome. */
 export interface PendingOp extends Edit {
@@ -24,11 +25,7 @@ export function readPendingOps(database: Database, childId: string): PendingOp[]
 }
 
 export function readLastSeq(database: Database, childId: string): number {
-  return (
-    database.read<{ seq: number }>('SELECT last_seq AS seq FROM children WHERE id = ?', [
-      childId,
-    ])[0]?.seq ?? 0
-  );
+  return readChildColumns<{ seq: number }>(database, childId, 'last_seq AS seq').seq;
 }
 
 export function putPendingOp(childId: string, pending: PendingOp): Statement {

@@ -1,5 +1,6 @@
 import type { Card, CardSize, Library, Patch, Scene, Settings } from '@cardlark/protocol';
 import type { Database, Statement } from '../platform/database';
+import { readChildColumns } from './children';
 
 /** How far this phone has pulled. */
 export interface PullMark {
@@ -12,12 +13,6 @@ export interface PullMark {
 }
 
 type Stored<Record> = Omit<Record, 'deleted' | 'cardIds'> & { deleted: number };
-
-function readChildColumns<Row>(database: Database, childId: string, columns: string): Row {
-  const [row] = database.read<Row>(`SELECT ${columns} FROM children WHERE id = ?`, [childId]);
-  if (!row) throw new Error('No such child');
-  return row;
-}
 
 export function readPullMark(database: Database, childId: string): PullMark {
   const row = readChildColumns<{
