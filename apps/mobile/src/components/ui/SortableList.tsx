@@ -44,7 +44,6 @@ export function SortableList({ ids, Row, onMove, onOptions, empty }: SortableLis
       data={ids}
       keyExtractor={String}
       renderItem={renderItem}
-
       ListEmptyComponent={empty}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}

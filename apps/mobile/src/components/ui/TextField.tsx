@@ -1,18 +1,7 @@
-import {
-  startTransition,
-  useContext,
-  useEffect,
-  useRef,
-  useState,
-  type ReactNode,
-  type RefObject,
-} from 'react';
-import { useTranslation } from 'react-i18next';
+import { useContext, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, themedStyles, typography, useTheme } from '../../theme';
-import { IconButton } from './Button';
 import { useRightToLeft } from './Direction';
-import { Icon } from './Icon';
 import { LiveText } from './LiveText';
 import { OverlayContext } from './Overlay';
 import { Stack } from './Stack';
@@ -25,7 +14,7 @@ interface InputProps extends TextInputProps {
   ref?: RefObject<TextInput | null>;
 }
 
-function Input({
+export function Input({
   label,
   invalid,
   before,
@@ -86,40 +75,6 @@ export function TextField({
         )
       )}
     </Stack>
-  );
-}
-
-interface SearchFieldProps {
-  label: string;
-  testID?: string;
-  onSearch: (query: string) => void;
-}
-
-/** Holds its own text, so that a keystroke shows before the results are drawn. */
-export function SearchField({ onSearch, ...props }: SearchFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
-
-  function type(typed: string): void {
-    setText(typed);
-    startTransition(() => onSearch(typed.trim()));
-  }
-
-  const clear = (
-    <IconButton icon="close" title={t('common.clearSearch')} onPress={() => type('')} />
-  );
-  return (
-    <Input
-      placeholder={props.label}
-      returnKeyType="search"
-      autoCorrect={false}
-      autoCapitalize="none"
-      before={<Icon name="search" size={20} />}
-      after={text !== '' && clear}
-      value={text}
-      onChangeText={type}
-      {...props}
-    />
   );
 }
 

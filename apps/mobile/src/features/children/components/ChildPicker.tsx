@@ -92,7 +92,6 @@ function ChildRow({
       leading={
         <IconTile name={current ? 'check' : 'person'} tone={current ? 'brand' : 'neutral'} />
       }
-
       after={
         <IconButton icon="more" title={t('common.optionsFor', { name })} onPress={onOptions} />
       }
