@@ -115,8 +115,8 @@ export interface SceneEdits {
   /** One change. The cards go to the end, in this order. */
   addCards(sceneId: string, cardIds: readonly string[]): void;
   removeCard(sceneId: string, cardId: string): Undo;
-  /** `to` is an index among the scene's cards that are shown. */
-  moveCard(sceneId: string, cardId: string, to: number): Undo;
+  /** `to` is an index among the scene's cards that are shown. Null if the card stays put. */
+  moveCard(sceneId: string, cardId: string, to: number): Undo | null;
 }
 
 export interface DraftEdits {

@@ -66,6 +66,12 @@ test.each([false, true])(
   }
 );
 
+test('moving the first card up leaves nothing to send or undo', async () => {
+  const { home, mum, scenes } = await offline();
+  expect(scenes.moveCard(home.scene('Home'), home.card('Juice'), -1)).toBeNull();
+  expect(mum.state.waitingCount).toBe(0);
+});
+
 test('moves count only what is shown, and a copy of a scene shares its cards', async () => {
   const { home, mum, cards, scenes, onPhone } = await offline();
   cards.remove(home.card('Juice'));

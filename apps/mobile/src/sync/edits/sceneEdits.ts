@@ -106,7 +106,7 @@ export function sceneEdits(parts: ChildParts): SceneEdits {
     moveCard(sceneId, cardId, to) {
       const scene = sceneOf(sceneId);
       const order = moved(scene.cardIds, sceneCards(ledger.library, scene), cardId, to);
-      if (!order) return () => undefined;
+      if (!order) return null;
       queue(parts, [{ op: 'scene.cards', sceneId, order }]);
       return () => {
         const { cardIds } = sceneOf(sceneId);

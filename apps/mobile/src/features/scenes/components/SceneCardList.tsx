@@ -47,7 +47,8 @@ export function SceneCardList({ scene, empty }: { scene: Scene; empty: ReactElem
     (id: string, to: number) =>
       attempt(() => {
         const name = store.getState().library.cards.get(id)?.label;
-        offerUndo(t('editor.moved', { name }), scenes.moveCard(scene.id, id, to));
+        const undo = scenes.moveCard(scene.id, id, to);
+        if (undo) offerUndo(t('editor.moved', { name }), undo);
       }),
     [t, attempt, offerUndo, store, scenes, scene.id]
   );
