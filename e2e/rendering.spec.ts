@@ -36,3 +36,21 @@ test('a rename draws only its own card again', async ({ page, bench, phone, phon
     expect(await frame.evaluate(() => window.drawn)).toEqual([item]);
   }
 });
+
+test("a tap's age keeps counting on a clock that never reads the same twice", async ({
+  page,
+  bench,
+  phone,
+  sam,
+}) => {
+  await bench.tap('Sam', 'Milk');
+  await expect(phone.id('recent-tap')).toContainText('Milk');
+  await sam.leave();
+  await page.frame('Phone 1').evaluate(() => {
+    let now = Date.now();
+    Date.now = () => (now += 366 * 24 * 3600_000);
+  });
+  await expect(phone.id('recent-tap')).toContainText(/years? ago/);
+  const first = await phone.id('recent-tap').textContent();
+  await expect(phone.id('recent-tap')).not.toHaveText(first);
+});

@@ -1,13 +1,8 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Text } from '../../../components/ui';
 import { useApp } from '../../common/hooks/useApp';
 
-function everySecond(tick: () => void): () => void {
-  const timer = setInterval(tick, 1000);
-  return () => clearInterval(timer);
-}
-
-/** Text that depends on the time. It is drawn again only when it reads differently. */
+/** Text that depends on the time. It is drawn again each second, without its parent. */
 export function TickingText({
   at,
   variant,
@@ -16,10 +11,14 @@ export function TickingText({
   variant: 'label' | 'caption';
 }): ReactNode {
   const { clock } = useApp().platform;
-  const text = useSyncExternalStore(everySecond, () => at(clock.now()));
+  const [now, setNow] = useState(() => clock.now());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(clock.now()), 1000);
+    return () => clearInterval(timer);
+  }, [clock]);
   return (
     <Text variant={variant} colour="hint" centred={variant === 'caption'}>
-      {text}
+      {at(now)}
     </Text>
   );
 }
