@@ -1,5 +1,5 @@
 import { expect, openCard, renameCard, test } from './support/fixtures';
-import { mainColour, photoFile } from './support/photos';
+import { mainColour, photoFile, pixelAt, symbolFile } from './support/photos';
 
 test('a card takes eight taps, and a double tap on Save makes one', async ({
   page,
@@ -208,4 +208,19 @@ test('odd labels are synced, searched and shown in toasts exactly as typed', asy
     await phone.tap('Undo', 'Back', 'Back');
     before = label;
   }
+});
+
+test('a transparent symbol reaches the child on white', async ({ page, phone, sam }) => {
+  await phone.tap('Scenes', /^Home/);
+  for (const format of ['png', 'webp']) {
+    await phone.tap('New card');
+    await phone.chooseFile(await symbolFile(page, format));
+    await phone.tap('Choose', 'Skip');
+    await phone.role('textbox', 'Label').fill(format);
+    await phone.tap('Save');
+    const picture = page.getByRole('button', { name: format }).locator('img');
+    expect(await pixelAt(picture, 20, 20)).toEqual([255, 255, 255]);
+    expect(await pixelAt(picture, 256, 256)).toEqual([0, 0, 0]);
+  }
+  await sam.shows({ labels: ['Water', 'Milk', 'Bed', 'png', 'webp'] });
 });

@@ -21,12 +21,29 @@ export async function photoFile(page, { bytes = 0, colour = 'teal' } = {}) {
 }
 
 /** Which of red, green and blue is strongest in the middle of an image. */
-export function mainColour(image) {
-  return image.evaluate(async (element) => {
-    await element.decode();
-    const context = new OffscreenCanvas(1, 1).getContext('2d');
-    context.drawImage(element, 0, 0, 1, 1);
-    const [r, g, b] = context.getImageData(0, 0, 1, 1).data;
-    return r > g && r > b ? 'red' : g > b ? 'green' : 'blue';
-  });
+export async function mainColour(image) {
+  const [r, g, b] = await pixelAt(image, 256, 256);
+  return r > g && r > b ? 'red' : g > b ? 'green' : 'blue';
+}
+
+/** A black square on a transparent ground, as a symbol set draws its outlines. */
+export async function symbolFile(page, format) {
+  const data = await page.evaluate(async (type) => {
+    const canvas = new OffscreenCanvas(512, 512);
+    canvas.getContext('2d').fillRect(156, 156, 200, 200);
+    return [...new Uint8Array(await (await canvas.convertToBlob({ type })).arrayBuffer())];
+  }, `image/${format}`);
+  return { name: `symbol.${format}`, mimeType: `image/${format}`, buffer: Buffer.from(data) };
+}
+
+export function pixelAt(image, x, y) {
+  return image.evaluate(
+    async (element, spot) => {
+      await element.decode();
+      const context = new OffscreenCanvas(1, 1).getContext('2d');
+      context.drawImage(element, -spot.x, -spot.y);
+      return [...context.getImageData(0, 0, 1, 1).data.slice(0, 3)];
+    },
+    { x, y }
+  );
 }

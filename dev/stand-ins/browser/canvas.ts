@@ -2,15 +2,14 @@ import type { CropRect } from 'react-native-image-crop-picker';
 import type { Codec, Size } from '../photos/types';
 import { toBlob, toBytes } from './blobs';
 
-/** Draws on white, because JPEG has no transparency. */
 export function draw(
   source: CanvasImageSource,
   { width, height }: Size,
-  area?: CropRect
+  { area, ground = 'white' }: { area?: CropRect; ground?: string } = {}
 ): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('This browser cannot draw off screen');
-  context.fillStyle = 'white';
+  context.fillStyle = ground;
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   if (area) context.drawImage(source, area.x, area.y, area.width, area.height, 0, 0, width, height);
@@ -39,6 +38,8 @@ async function decoded<Result>(
 
 export const canvasCodec: Codec = {
   measure: (file) => decoded(file, ({ width, height }) => ({ width, height })).catch(() => null),
-  toJpeg: async (file, size, quality, area) =>
-    encodeJpeg(await decoded(file, (picture) => draw(picture, size, area)), quality),
+  async encode(file, { format, size, quality, area, ground = 'transparent' }) {
+    const { canvas } = await decoded(file, (picture) => draw(picture, size, { area, ground }));
+    return toBytes(await canvas.convertToBlob({ type: `image/${format}`, quality }));
+  },
 };

@@ -46,7 +46,7 @@ export function standInCropper(world: PhotoWorld): CropperLibrary {
     const { width = area.width, height = area.height } = options;
     const size = ios ? fitted(area, { width, height }) : { width, height };
     const quality = options.compressImageQuality ?? (ios ? 0.8 : 1);
-    const jpeg = await codec.toJpeg(file, size, quality, area);
+    const jpeg = await codec.encode(file, { format: 'jpeg', size, quality, area });
     const path = await app.write(() => save(jpeg));
     return { ...size, path, size: jpeg.length, mime: 'image/jpeg', cropRect: area };
   }

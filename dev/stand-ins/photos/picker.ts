@@ -9,6 +9,8 @@ const TEMP_NAME = {
   android: '/rn_image_picker_lib_temp_photo.jpg',
 };
 
+const PNG_START = 0x89;
+
 function shrunk(size: Size, { maxWidth = Infinity, maxHeight = Infinity }: OptionsCommon): Size {
   const scale = Math.min(1, maxWidth / size.width, maxHeight / size.height);
   return { width: Math.ceil(size.width * scale), height: Math.ceil(size.height * scale) };
@@ -30,7 +32,10 @@ export function standInPicker(world: PhotoWorld): PickerLibrary {
 
     const original = await codec.measure(chosen);
     const size = original && shrunk(original, options);
-    const file = size ? await codec.toJpeg(chosen, size, options.quality ?? 1) : chosen;
+    const { quality = 1 } = options;
+    const format = chosen[0] === PNG_START ? 'png' : 'jpeg';
+    const untouched = !size || (size.width === original.width && quality === 1);
+    const file = untouched ? chosen : await codec.encode(chosen, { format, size, quality });
     try {
       await app.write(() => hardware.disk.put(path, file));
     } catch (error) {

@@ -8,12 +8,22 @@ import type { SystemScreens } from './systemScreens';
 export type Size = Pick<CropRect, 'width' | 'height'>;
 export type CropperOptions = Parameters<CropperLibrary['openCropper']>[0];
 
-/** The system's image decoder and JPEG encoder. */
+interface Encoding {
+  readonly format: 'jpeg' | 'png';
+  readonly size: Size;
+  /** From 0 to 1. */
+  readonly quality: number;
+  /** The whole picture, unless given. */
+  readonly area?: CropRect;
+  /** A CSS colour to draw on. Without one, a JPEG is black where the picture was transparent. */
+  readonly ground?: string;
+}
+
+/** The system's image decoder and encoder. */
 export interface Codec {
   /** Null for what is not a picture. */
   measure(file: Uint8Array): Promise<Size | null>;
-  /** Draws `area`, or else the whole picture, at `size`. `quality` is from 0 to 1. */
-  toJpeg(file: Uint8Array, size: Size, quality: number, area?: CropRect): Promise<Uint8Array>;
+  encode(file: Uint8Array, encoding: Encoding): Promise<Uint8Array>;
 }
 
 /** The person in front of the system's screens. Null means that they cancelled. */

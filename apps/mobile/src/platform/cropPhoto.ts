@@ -1,16 +1,10 @@
 import { LIMITS } from '@cardlark/protocol';
 import type { ImageCropPicker, PickerErrorCode } from 'react-native-image-crop-picker';
-import type { Image } from 'react-native-nitro-image';
 import { plainPath } from './appFolder';
+import type { ImagesLibrary } from './imagesLibrary';
 import { PhotoError, type CropperTexts } from './photos';
 
 export type CropperLibrary = Pick<ImageCropPicker, 'openCropper'>;
-
-export interface ImagesLibrary {
-  loadFromFileAsync(path: string): Promise<{
-    resizeAsync(width: number, height: number): Promise<Pick<Image, 'saveToFileAsync'>>;
-  }>;
-}
 
 const SIDE = LIMITS.imageSide;
 const QUALITY = 0.8;

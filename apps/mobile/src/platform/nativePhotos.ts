@@ -1,11 +1,13 @@
 import { sleep, StorageFullError, type Clock } from '@cardlark/protocol';
 import pLimit from 'p-limit';
 import { absolutePath, fileUri, plainPath, type FileSystemLibrary } from './appFolder';
-import { cropPhoto, type CropperLibrary, type ImagesLibrary } from './cropPhoto';
+import { cropPhoto, type CropperLibrary } from './cropPhoto';
 import { hasRoom, replaceFile } from './diskOperations';
+import { canFlatten, flattenPhoto } from './flattenPhoto';
+import type { ImagesLibrary } from './imagesLibrary';
 import type { Permissions } from './permissions';
 import { removePhotoLeftovers } from './photoLeftovers';
-import { PhotoError, type Photos } from './photos';
+import { PhotoError, type Photos, type PhotoSource } from './photos';
 import { pickPhoto, type PickerLibrary } from './pickPhoto';
 import type { System } from './system';
 
@@ -28,6 +30,14 @@ export function createPhotos(parts: PhotoParts): Photos {
   const inTurn = pLimit(1);
   let pickerClosed = Promise.resolve();
 
+  async function pickForCropper(source: PhotoSource): Promise<string | null> {
+    // Below a quality of 1 the picker converts WebP itself, but on black.
+    if (!canFlatten(system)) return pickPhoto(picker, permissions, source, 0.9);
+    const uri = await pickPhoto(picker, permissions, source, 1);
+    if (uri) await flattenPhoto(fs, images, plainPath(uri));
+    return uri;
+  }
+
   async function keep(making: Promise<string | null>, to: string): Promise<boolean> {
     try {
       const made = await making;
@@ -46,7 +56,7 @@ export function createPhotos(parts: PhotoParts): Photos {
   return {
     pick: (source, to) =>
       inTurn(() =>
-        keep(pickPhoto(picker, permissions, source), to).finally(() => {
+        keep(pickForCropper(source), to).finally(() => {
           // Android needs no pause, and may still be holding its timers.
           if (system.OS === 'ios') pickerClosed = sleep(clock, PICKER_CLOSING_MS);
         })

@@ -4,26 +4,21 @@ import { PhotoError, type PhotoSource } from './photos';
 
 export type PickerLibrary = Pick<typeof ImagePicker, 'launchCamera' | 'launchImageLibrary'>;
 
-/** Re-encoding drops the location, and turns HEIC and WebP into what Android's cropper can read. */
-const OPTIONS: ImagePicker.OptionsCommon = {
-  mediaType: 'photo',
-  maxWidth: 2048,
-  maxHeight: 2048,
-  quality: 0.9,
-};
+const OPTIONS: ImagePicker.OptionsCommon = { mediaType: 'photo', maxWidth: 2048, maxHeight: 2048 };
 
 /** Resolves with a temporary file, or with null when the user cancels. */
 export async function pickPhoto(
   picker: PickerLibrary,
   permissions: Permissions,
-  source: PhotoSource
+  source: PhotoSource,
+  quality: ImagePicker.PhotoQuality
 ): Promise<string | null> {
   // The library neither asks for the camera nor says when it is denied.
   if (source === 'camera' && (await permissions.request('camera')) !== 'granted') {
     throw new PhotoError('denied');
   }
   const launch = source === 'camera' ? picker.launchCamera : picker.launchImageLibrary;
-  const { didCancel, errorCode, errorMessage, assets } = await launch(OPTIONS);
+  const { didCancel, errorCode, errorMessage, assets } = await launch({ ...OPTIONS, quality });
 
   if (didCancel) return null;
   if (errorCode === 'camera_unavailable') throw new PhotoError('noCamera');
