@@ -1,8 +1,8 @@
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test.use({ hasTouch: true });
 
-async function slide(page, target, dx, dy) {
+async function slide(page, target, dx, dy, end = 'touchEnd') {
   await target.hover();
   const { x, y, width, height } = await target.boundingBox();
   const browser = await page.context().newCDPSession(page);
@@ -13,7 +13,7 @@ async function slide(page, target, dx, dy) {
   await page.waitForTimeout(200);
   for (let step = 1; step <= 20; step++) await send('touchMove', at(step / 20));
   await page.waitForTimeout(200);
-  await send('touchEnd', []);
+  await send(end, []);
 }
 
 test('a finger drags a card and swipes to a scene', async ({ page, phone, sam }) => {
@@ -24,3 +24,24 @@ test('a finger drags a card and swipes to a scene', async ({ page, phone, sam })
   await slide(page, phone.id('scene-carousel'), -220, 0);
   await sam.shows({ scene: 'Transport' });
 });
+
+for (const distance of [0, 170]) {
+  test(`a drag that the system cancels after ${distance} points moves no card`, async ({
+    page,
+    phone,
+    sam,
+  }) => {
+    await sam.leave();
+    await phone.tap('Scenes', /^Home/);
+    const row = phone.id('sortable-row').filter({ hasText: 'Water' });
+    await row.hover();
+    const look = async () => [await row.boundingBox(), await row.getAttribute('class')];
+    const atRest = await look();
+    await slide(page, row.getByTestId('drag-handle'), 0, distance, 'touchCancel');
+    const { x, y } = await phone.id('sortable-row').last().boundingBox();
+    await page.touchscreen.tap(x + 150, y + 200);
+    await expect.poll(look).toEqual(atRest);
+    await phone.tap('Back', 'Back');
+    await expect(phone.text('0 changes waiting')).toBeVisible();
+  });
+}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Platform, type ScrollView } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
-import type { FlatList } from 'react-native-gesture-handler';
+import { State, type FlatList } from 'react-native-gesture-handler';
 import { size, space } from '../../theme';
 import { useRightToLeft } from './Direction';
 
@@ -14,6 +14,8 @@ const HANDLES = { width: space.gutter + size.touch + 1, dragFrom: 2 };
 const EDGE = { points: 48, speed: 10 };
 /** The move is stored when the row has settled, so that has to be quick. */
 const SETTLING = { mass: 0.2, stiffness: 600, damping: 22, energyThreshold: 1e-3 };
+
+const CUT_SHORT: State[] = [State.CANCELLED, State.FAILED];
 
 /** So many screens of rows are mounted on each side of the visible ones. */
 const SPARE_SCREENS = 3;
@@ -54,11 +56,18 @@ export function useDragging(
     onDragEnd({ from, to }) {
       setScreensDragged(0);
       if (!values.current) return;
-      const { activeIndexAnim, touchTranslate } = values.current;
-      if (touchTranslate.value !== 0 && from !== to) return onDrop(from, to);
+      const { activeIndexAnim, touchTranslate, panGestureState } = values.current;
+      // The library also drops a row when the system takes the touch away, as for a call.
+      const cancelled = CUT_SHORT.includes(panGestureState.value);
+      if (!cancelled && touchTranslate.value !== 0 && from !== to) return onDrop(from, to);
       // The library lets go of a row only when the list changes.
       activeIndexAnim.value = -1;
       touchTranslate.value = 0;
+    },
+    // A row whose touch was cancelled before it moved stays lifted, and stops the list scrolling.
+    onTouchEnd() {
+      if (values.current?.touchTranslate.value === 0)
+        values.current.isTouchActiveNative.value = false;
     },
     // Only rows in view make way, and in a browser a row that has moved never counts as in view.
     onViewableItemsChanged() {
