@@ -28,6 +28,8 @@ export function createSystemQrView(
         device="back"
         isActive={active}
         onError={onUnavailable}
+        // The default throws on a simulator, which has no accelerometer. A code reads any way up.
+        orientationSource="custom"
         outputs={[scanner]}
         style={StyleSheet.absoluteFill}
       />

@@ -6,6 +6,8 @@ import type { QrViewProps } from '../../../platform/qrView';
 import { radius, themedStyles } from '../../../theme';
 import { useApp } from '../../common/hooks/useApp';
 
+const SIDE = 320;
+
 export function ScanTab({
   live,
   status,
@@ -32,7 +34,9 @@ const useStyles = themedStyles(({ colours, tones }) => ({
   camera: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 320,
+    maxWidth: SIDE,
+    // A phone works the height out before it limits the width.
+    maxHeight: SIDE,
     aspectRatio: 1,
     overflow: 'hidden',
     borderRadius: radius.sheet,
