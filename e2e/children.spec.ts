@@ -85,3 +85,16 @@ test("Arabic mirrors one phone, but not the child's order, which no card size ch
   for (const each of [phone, phone2])
     expect(await leftToRight(each.id('preview-card'))).toEqual(['Water', 'Milk', 'Bed']);
 });
+
+test("the system's Back closes a child's menu first, and then the picker", async ({
+  page,
+  phone,
+  sam,
+}) => {
+  await phone.tap('Sam, switch child', 'Options for Sam');
+  await page.keyboard.press('Escape');
+  await expect(phone.role('button', 'Unpair')).toBeHidden();
+  await phone.role('button', 'Options for Sam').press('Escape');
+  await phone.tap(/^Transport/);
+  await sam.shows({ scene: 'Transport' });
+});

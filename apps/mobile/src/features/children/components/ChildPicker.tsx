@@ -28,6 +28,8 @@ export function ChildPicker({ onClose }: { onClose: () => void }): ReactNode {
   const [query, setQuery] = useState('');
   const [managed, setManaged] = useState<Child | null>(null);
 
+  const closeDialog = (): void => setManaged(null);
+
   function select({ id }: Child): void {
     onClose();
     companion.selectChild(id);
@@ -41,7 +43,8 @@ export function ChildPicker({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet
       title={t('children.title')}
-      onClose={onClose}
+      // Android's Back reaches only the sheet, also while the dialog is on top.
+      onClose={managed ? closeDialog : onClose}
       top={<SearchField label={t('children.search')} onSearch={setQuery} />}
       items={searchIn(children, ({ store }) => store.getState().name)(query)}
       renderItem={(child) => (
@@ -60,9 +63,7 @@ export function ChildPicker({ onClose }: { onClose: () => void }): ReactNode {
           onPress={pairAnother}
         />
       }
-      dialog={
-        managed && <ChildDialog child={managed} start="menu" onClose={() => setManaged(null)} />
-      }
+      dialog={managed && <ChildDialog child={managed} start="menu" onClose={closeDialog} />}
     />
   );
 }
