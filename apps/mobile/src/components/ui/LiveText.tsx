@@ -1,4 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { Text, type TextProps } from './Text';
 
@@ -12,11 +13,12 @@ interface LiveTextProps extends TextProps {
 export function LiveText({ urgent, ...props }: LiveTextProps): ReactNode {
   const text = props.children;
   const announced = useRef(urgent ? null : text);
+  const screen = useContext(NavigationContext);
   useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios' && announced.current !== text)
+    // iOS has no live regions. A covered screen is still drawn, and a toast is on no screen.
+    if (Platform.OS === 'ios' && (screen?.isFocused() ?? true) && announced.current !== text)
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     announced.current = text;
-  }, [text]);
+  }, [text, screen]);
   return <Text role={urgent ? 'alert' : 'status'} accessibilityLiveRegion="polite" {...props} />;
 }

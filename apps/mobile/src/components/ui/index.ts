@@ -1,6 +1,7 @@
 export { Badge } from './Badge';
 export { Banner, TintedArea } from './Banner';
 export { BarButton, Button, IconButton, type Action } from './Button';
+export { Described } from './Described';
 export { Dialog, Menu } from './Dialog';
 export { Direction, useRightToLeft } from './Direction';
 export { EmptyState } from './EmptyState';

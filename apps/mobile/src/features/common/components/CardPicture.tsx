@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View, type DimensionValue } from 'react-native';
-import { Icon } from '../../../components/ui';
+import { Described, Icon } from '../../../components/ui';
 import { radius, size, themedStyles } from '../../../theme';
 import { useApp } from '../hooks/useApp';
 import { useMediaPath } from '../hooks/useChild';
@@ -13,9 +13,9 @@ interface PictureProps {
 
 function OnItsWay(): ReactNode {
   return (
-    <View role="img" aria-label={useTranslation().t('card.pictureComing')}>
+    <Described text={useTranslation().t('card.pictureComing')}>
       <Icon name="coming" tone="neutral" size={size.smallIcon} />
-    </View>
+    </Described>
   );
 }
 

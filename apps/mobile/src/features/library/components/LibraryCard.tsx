@@ -2,8 +2,7 @@ import type { Card } from '@cardlark/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconTile, Stack, Text, Touchable } from '../../../components/ui';
+import { Described, IconTile, Stack, Text, Touchable } from '../../../components/ui';
 import { radius, space, themedStyles } from '../../../theme';
 import { CardPicture } from '../../common/components/CardPicture';
 import { useChildState } from '../../common/hooks/useChild';
@@ -32,9 +31,9 @@ export const LibraryCard = memo(function LibraryCard({ card }: { card: Card }): 
       {marks.length > 0 && (
         <Stack row gap="xs" style={styles.marks}>
           {marks.map(({ text, ...icon }) => (
-            <View key={icon.name} role="img" aria-label={text}>
+            <Described key={icon.name} text={text}>
               <IconTile {...icon} size={MARK} />
-            </View>
+            </Described>
           ))}
         </Stack>
       )}
