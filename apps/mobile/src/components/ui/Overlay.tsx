@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { themedStyles } from '../../theme';
 import { Direction } from './Direction';
@@ -18,7 +18,12 @@ export interface OverlayProps {
 export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const [state, setState] = useState<'opening' | 'open'>('opening');
+  const nested = useContext(OverlayContext) !== null;
   useEffect(() => coverToasts(), []);
+  useEffect(() => {
+    // A new modal makes room only for a keyboard that opens after it.
+    if (!nested) Keyboard.dismiss();
+  }, [nested]);
   // A view that is flattened away would take its escape gesture with it.
   const content = (
     <Direction collapsable={false} onAccessibilityEscape={onClose}>
@@ -27,7 +32,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
   );
 
   // One overlay on another shares its modal: iOS cannot close two modals at the same moment.
-  if (useContext(OverlayContext)) {
+  if (nested) {
     return (
       <View
         role="dialog"

@@ -32,6 +32,8 @@ export function Screen({ header, top, footer, list, children }: ScreenProps): Re
       ) : (
         <ScrollView
           tabIndex={0}
+          // On iOS a page that fits would still slide under a thumb that holds a button.
+          alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >

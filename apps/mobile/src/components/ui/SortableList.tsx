@@ -45,6 +45,8 @@ export function SortableList({ ids, Row, onMove, onOptions, empty }: SortableLis
       keyExtractor={String}
       renderItem={renderItem}
       ListEmptyComponent={empty}
+      // A dialog that `empty` opens would lose its first tap to the list.
+      keyboardShouldPersistTaps="handled"
       containerStyle={styles.list}
       contentContainerStyle={styles.content}
     />
