@@ -15,7 +15,7 @@ interface Claim {
   readonly updatedAt: string;
   /** When each caregiver first had it on screen. */
   readonly seenAt: Map<string, number>;
-  state: 'waiting' | 'takenBack' | 'standing' | 'replaced' | 'overruled';
+  state: 'waiting' | 'takenBack' | 'undone' | 'standing' | 'replaced' | 'overruled';
   /** When another's edit met it. Only a notice from then on tells its author. */
   contested?: { version: number; moment: number };
   /** Its author has since edited it away. */
@@ -53,6 +53,9 @@ export class Claims {
       if (claim.who === who)
         claim.covered ||= !fact.holds(after) || facts.some(({ cell }) => cell === fact.cell);
     }
+    const [first] = facts;
+    if (first && !REPLACEABLE.includes(first.cell) && now.waitingCount < was.waitingCount)
+      return this.undoneUnsent(who, first.cell);
     // Swiping back to where a waiting swipe began takes that one out of the queue, and adds none.
     const ops = new Set(facts.map(({ carrier }) => carrier)).size;
     const tookBack = now.waitingCount - was.waitingCount <= ops - 2;
@@ -142,6 +145,15 @@ export class Claims {
     }
   }
 
+  /** An Undo that shortens the queue claims nothing, and ends the claim of the edit that it undoes. */
+  private undoneUnsent(who: string, cell: string): void {
+    const slip = this.claims.findLast(
+      (claim) => claim.who === who && claim.state === 'waiting' && claim.fact.cell === cell
+    );
+    if (slip) slip.state = 'undone';
+    else this.journal.fail('promise 1: a saved edit stays', `${who} took back a sent ${cell}`);
+  }
+
   private unsent(frame: Ruling['frame']): Claim[] {
     const carrier = carrierOf(frame);
     return this.claims.filter(
@@ -152,6 +164,7 @@ export class Claims {
 
   private outcomeOf(claim: Claim): string | null {
     if (claim.state === 'standing') return 'stayed';
+    if (claim.state === 'undone') return 'undone unsent';
     if (claim.state === 'replaced') return 'changed by someone who had seen them';
     if (this.isTold(claim)) return 'lost and told';
     if (this.isGivenUp(claim)) return 'given up by unpairing';

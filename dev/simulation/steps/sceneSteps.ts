@@ -1,3 +1,4 @@
+import type { Undo } from '@cardlark/mobile/src/sync/types';
 import { CARD_SIZES, type Scene } from '@cardlark/protocol';
 import {
   activeIs,
@@ -58,6 +59,28 @@ async function perhapsUndo(turn: EditTurn, act: () => Fact[]): Promise<void> {
   turn.edit(act);
 }
 
+async function moveOne(
+  turn: EditTurn,
+  order: () => readonly string[] | undefined,
+  move: (id: string, to: number) => Undo | null,
+  inOrder: (ids: string[]) => Fact
+): Promise<void> {
+  const ids = shownOf(turn, order());
+  const id = pick(turn.random, ids);
+  if (!id) return;
+  const to = turn.random.int(0, ids.length - 1);
+  let undo: Undo | null = null;
+  turn.edit(() => {
+    undo = move(id, to);
+    return [inOrder(placed(ids, id, to))];
+  });
+  if (oneIn(turn.random, 2)) return;
+  await perhapsUndo(turn, () => {
+    undo?.();
+    return order()?.includes(id) ? [inOrder(shownOf(turn, order()))] : [];
+  });
+}
+
 export const sceneSteps: Steps<EditTurn> = {
   'makes a scene': [
     4,
@@ -88,24 +111,27 @@ export const sceneSteps: Steps<EditTurn> = {
   ],
   'moves a scene': [
     3,
-    withScene((turn, { id }) => {
-      const ids = shownOf(turn, turn.library().settings.sceneOrder);
-      const to = turn.random.int(0, Math.max(0, ids.length - 1));
-      turn.child.scenes.move(id, to);
-      return [scenesInOrder(placed(ids, id, to))];
-    }),
+    (turn) =>
+      moveOne(
+        turn,
+        () => turn.library().settings.sceneOrder,
+        turn.child.scenes.move,
+        scenesInOrder
+      ),
   ],
   'adds cards to a scene': [4, withScene(addCards)],
   'moves a card': [
     5,
-    withScene((turn, scene) => {
-      const ids = shownOf(turn, scene.cardIds);
-      const id = pick(turn.random, ids);
-      if (!id) return [];
-      const to = turn.random.int(0, ids.length - 1);
-      turn.child.scenes.moveCard(scene.id, id, to);
-      return [cardsInOrder(scene.id, placed(ids, id, to))];
-    }),
+    async (turn) => {
+      const sceneId = pick(turn.random, shown(turn.library().scenes))?.id;
+      if (!sceneId) return;
+      await moveOne(
+        turn,
+        () => (isShown(turn.library(), sceneId) ? turn.library().scenes.get(sceneId)?.cardIds : []),
+        (id, to) => turn.child.scenes.moveCard(sceneId, id, to),
+        (ids) => cardsInOrder(sceneId, ids)
+      );
+    },
   ],
   swipes: [6, withScene((turn, { id }) => activate(turn, oneIn(turn.random, 8) ? null : id))],
   'sets the card size': [

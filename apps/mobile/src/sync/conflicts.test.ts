@@ -105,6 +105,39 @@ describe.each(['earlier', 'later'])('two phones offline, the %s editor syncing f
     );
   });
 
+  test.each([
+    [
+      'taking a card out',
+      ({ scenes }, home) => scenes.removeCard(home.scene('Home'), home.card('Milk')),
+    ],
+    [
+      'moving a card',
+      ({ scenes }, home) => scenes.moveCard(home.scene('Home'), home.card('Milk'), 0),
+    ],
+    ['moving a scene', ({ scenes }, home) => scenes.move(home.scene('Home'), 1)],
+    ['deleting the active scene', removeScene('Home')],
+  ])('%s, and undoing it, overrules nobody', async (_, slip) => {
+    const { outline, active, told } = await race(
+      (child, home) => {
+        bedFirst(child, home);
+        child.scenes.move(home.scene('School'), 0);
+        swipe('School')(child, home);
+      },
+      (child, home) => {
+        const undo = slip(child, home);
+        rename('Apple juice')(child, home);
+        undo();
+      }
+    );
+    expect(outline).toEqual([
+      'School: Apple juice',
+      'Home: Bed, Apple juice, Milk',
+      'Transport: Bus',
+    ]);
+    expect(active).toBe('School');
+    expect(told).toEqual([[], []]);
+  });
+
   test('the later swipe wins', async () => {
     const { active, told } = await race(swipe('Transport'), swipe('School'));
     expect(active).toBe('School');

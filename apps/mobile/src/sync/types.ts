@@ -98,7 +98,7 @@ export interface CardEdits {
   remove(cardId: string): void;
 }
 
-/** Takes a change back, as a new edit. */
+/** Takes a change back: out of the queue if it is unsent, or else by a new edit. */
 export type Undo = () => void;
 
 export interface SceneEdits {
@@ -108,8 +108,8 @@ export interface SceneEdits {
   /** The copy gets a numbered name and goes to the end. Returns its id. */
   duplicate(sceneId: string): string;
   remove(sceneId: string): Undo;
-  /** `to` is an index among the scenes that are shown. */
-  move(sceneId: string, to: number): void;
+  /** `to` is an index among the scenes that are shown. Null if the scene stays put. */
+  move(sceneId: string, to: number): Undo | null;
   /** Queues one op at most, and takes a waiting switch back if this returns to where it began. */
   activate(sceneId: string | null): void;
   /** One change. The cards go to the end, in this order. */

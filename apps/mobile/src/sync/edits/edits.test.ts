@@ -66,6 +66,15 @@ test.each([false, true])(
   }
 );
 
+test('Undo keeps a later change to the same scene', async () => {
+  const { home, mum, scenes } = await offline();
+  const undo = scenes.removeCard(home.scene('Home'), home.card('Milk'));
+  scenes.moveCard(home.scene('Home'), home.card('Bed'), 0);
+  undo();
+  await mum.sync();
+  expect(home.outline[0]).toBe('Home: Bed, Juice, Milk');
+});
+
 test('moving the first card up leaves nothing to send or undo', async () => {
   const { home, mum, scenes } = await offline();
   expect(scenes.moveCard(home.scene('Home'), home.card('Juice'), -1)).toBeNull();
@@ -138,9 +147,12 @@ test('a file goes once nothing names it, and one that is too large is refused', 
 
 test("Undo of the active scene's delete is one write, so a kill cannot halve it", async () => {
   const { home, mum, scenes } = await offline();
-  const undo = scenes.remove(home.scene('Home'));
+  const homeId = home.scene('Home');
+  const undo = scenes.remove(homeId);
+  await mum.sync();
+  await mum.leave();
   mum.phone.launch.killAfterWrites(1);
   undo();
   await mum.phone.start();
-  expect(mum.state.library.settings.activeSceneId).toBe(home.scene('Home'));
+  expect(mum.state.library.settings.activeSceneId).toBe(homeId);
 });

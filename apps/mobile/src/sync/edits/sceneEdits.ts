@@ -16,6 +16,7 @@ import { existing, queue, queueLatest } from './common';
 import { EditError } from './editError';
 import { additions, newScene } from './newRecords';
 import { moved, putBack } from './ordering';
+import { queueUndoable } from './undoable';
 
 export function sceneEdits(parts: ChildParts): SceneEdits {
   const { ledger } = parts;
@@ -64,22 +65,44 @@ export function sceneEdits(parts: ChildParts): SceneEdits {
       const { id, name } = sceneOf(sceneId);
       const active = (): string | null => ledger.library.settings.activeSceneId;
       const wasActive = active() === id;
-      queue(parts, [{ op: 'scene.delete', sceneId }]);
+      const showsAgain = (): boolean => wasActive && active() === successor;
+      const undo = queueUndoable(
+        parts,
+        { op: 'scene.delete', sceneId },
+        {
+          isUndone: (library) =>
+            liveScene(library, id) !== undefined &&
+            (showsAgain() || library.settings.activeSceneId === active()),
+          reverse() {
+            const revival: Op[] = [{ op: 'scene.upsert', scene: { id, name }, changed: [] }];
+            if (showsAgain()) queueLatest(parts, { op: 'scene.activate', sceneId }, revival);
+            else queue(parts, revival);
+          },
+        }
+      );
       const successor = active();
       return () => {
         if (liveScene(ledger.library, id)) return;
         checkRoom();
-        const revival: Op[] = [{ op: 'scene.upsert', scene: { id, name }, changed: [] }];
-        if (wasActive && active() === successor)
-          queueLatest(parts, { op: 'scene.activate', sceneId }, revival);
-        else queue(parts, revival);
+        undo();
       };
     },
 
     move(sceneId, to) {
       const { id, name } = sceneOf(sceneId);
-      const order = moved(ledger.library.settings.sceneOrder, liveScenes(ledger.library), id, to);
-      if (order) queue(parts, [{ op: 'scene.upsert', scene: { id, name }, changed: [], order }]);
+      const before = ledger.library.settings.sceneOrder;
+      const order = moved(before, liveScenes(ledger.library), id, to);
+      if (!order) return null;
+      const ordering = (order: string[]): Op => ({
+        op: 'scene.upsert',
+        scene: { id, name },
+        changed: [],
+        order,
+      });
+      return queueUndoable(parts, ordering(order), {
+        reverse: () =>
+          queue(parts, [ordering(putBack(ledger.library.settings.sceneOrder, before, id))]),
+      });
     },
 
     addCards(sceneId, cardIds) {
@@ -92,29 +115,48 @@ export function sceneEdits(parts: ChildParts): SceneEdits {
     removeCard(sceneId, cardId) {
       const before = sceneOf(sceneId).cardIds;
       if (!before.includes(cardId)) return () => undefined;
-      queue(parts, [{ op: 'scene.cards', sceneId, remove: [cardId] }]);
-      return () => {
-        const { cardIds } = sceneOf(sceneId);
-        existing(liveCard(ledger.library, cardId));
-        if (cardIds.includes(cardId)) return;
-        queue(parts, [
-          { op: 'scene.cards', sceneId, add: [cardId], order: putBack(cardIds, before, cardId) },
-        ]);
-      };
+      return queueUndoable(
+        parts,
+        { op: 'scene.cards', sceneId, remove: [cardId] },
+        {
+          isUndone: (library) =>
+            Boolean(
+              liveCard(library, cardId) && liveScene(library, sceneId)?.cardIds.includes(cardId)
+            ),
+          reverse() {
+            const { cardIds } = sceneOf(sceneId);
+            existing(liveCard(ledger.library, cardId));
+            if (cardIds.includes(cardId)) return;
+            queue(parts, [
+              {
+                op: 'scene.cards',
+                sceneId,
+                add: [cardId],
+                order: putBack(cardIds, before, cardId),
+              },
+            ]);
+          },
+        }
+      );
     },
 
     moveCard(sceneId, cardId, to) {
       const scene = sceneOf(sceneId);
       const order = moved(scene.cardIds, sceneCards(ledger.library, scene), cardId, to);
       if (!order) return null;
-      queue(parts, [{ op: 'scene.cards', sceneId, order }]);
-      return () => {
-        const { cardIds } = sceneOf(sceneId);
-        if (cardIds.includes(cardId))
-          queue(parts, [
-            { op: 'scene.cards', sceneId, order: putBack(cardIds, scene.cardIds, cardId) },
-          ]);
-      };
+      return queueUndoable(
+        parts,
+        { op: 'scene.cards', sceneId, order },
+        {
+          reverse() {
+            const { cardIds } = sceneOf(sceneId);
+            if (cardIds.includes(cardId))
+              queue(parts, [
+                { op: 'scene.cards', sceneId, order: putBack(cardIds, scene.cardIds, cardId) },
+              ]);
+          },
+        }
+      );
     },
   };
 }
