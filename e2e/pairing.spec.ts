@@ -77,7 +77,8 @@ test('with the camera denied, a wrong code can be put right by pasting Arabic di
   await phone.tap('Continue');
   await expect(phone.text(/^The connection was lost/)).toBeVisible();
   await bench.setInRange(1, 'Sam', true);
-  await typeCode(phone, code);
+  await expect(phone.role('textbox').last()).toHaveValue(code[3]);
+  await phone.tap('Pair');
   await expect(phone.role('textbox', 'Your name')).toHaveValue('Mum');
 });
 

@@ -17,7 +17,10 @@ class DigitInput extends OtpInput {
     // Backspace crashes it unless every box has a text.
     this.getOTPTextChucks = (length, _, text) =>
       Array.from({ length }, (_, box) => text[box] ?? '');
-    this.state = { ...this.state, otpText: this.getOTPTextChucks(PAIRING_CODE.digits, 1, '') };
+    this.state = {
+      ...this.state,
+      otpText: this.getOTPTextChucks(PAIRING_CODE.digits, 1, props.defaultValue ?? ''),
+    };
     this.onTextChange = (text, box) => {
       const typed = asciiDigits(text);
       const before = this.state.otpText[box] ?? '';
@@ -34,7 +37,13 @@ class DigitInput extends OtpInput {
   }
 }
 
-export function CodeBoxes({ onChange }: { onChange: (code: string) => void }): ReactNode {
+export function CodeBoxes({
+  initial,
+  onChange,
+}: {
+  initial: string;
+  onChange: (code: string) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const styles = useStyles();
@@ -44,6 +53,7 @@ export function CodeBoxes({ onChange }: { onChange: (code: string) => void }): R
       <DigitInput
         autoFocus
         selectTextOnFocus
+        defaultValue={initial}
         inputCount={PAIRING_CODE.digits}
         maxLength={MAX_PASTE}
         keyboardType="number-pad"

@@ -1,21 +1,22 @@
 import { PAIRING_CODE } from '@cardlark/protocol';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '../../../components/ui';
 import { CodeBoxes } from './CodeBoxes';
 
 interface CodeTabProps {
+  code: string;
   busy?: boolean;
   status: ReactNode;
+  onChange: (code: string) => void;
   onSubmit: (code: string) => void;
 }
 
-export function CodeTab({ busy, status, onSubmit }: CodeTabProps): ReactNode {
+export function CodeTab({ code, busy, status, onChange, onSubmit }: CodeTabProps): ReactNode {
   const { t } = useTranslation();
-  const [code, setCode] = useState('');
 
   function change(typed: string): void {
-    setCode(typed);
+    onChange(typed);
     // Only on filling the last box: typing over a full code would spend a try on every digit.
     if (typed.length === PAIRING_CODE.digits && code.length < typed.length) onSubmit(typed);
   }
@@ -25,7 +26,7 @@ export function CodeTab({ busy, status, onSubmit }: CodeTabProps): ReactNode {
       <Text colour="secondary" centred>
         {t('pairing.codeHint')}
       </Text>
-      <CodeBoxes onChange={change} />
+      <CodeBoxes initial={code} onChange={change} />
       {status}
       <Button
         title={t('pairing.submit')}

@@ -20,6 +20,7 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactNode
   const [cameraFailed, setCameraFailed] = useState(false);
   const [chosenTab, setChosenTab] = useState<Tab>('scan');
   const [name, setName] = useState(useCompanionState((state) => state.caregiverName));
+  const [code, setCode] = useState('');
   const noCamera = cameraGranted === false || cameraFailed;
   const tab = noCamera ? 'code' : chosenTab;
 
@@ -37,6 +38,7 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactNode
 
   function changeTab(next: Tab): void {
     pairing.reset();
+    setCode('');
     setCameraFailed(false);
     setChosenTab(next);
   }
@@ -80,7 +82,13 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactNode
               onUnavailable={() => setCameraFailed(true)}
             />
           ) : (
-            <CodeTab busy={busy} status={status} onSubmit={(code) => pairing.search({ code })} />
+            <CodeTab
+              code={code}
+              busy={busy}
+              status={status}
+              onChange={setCode}
+              onSubmit={(typed) => pairing.search({ code: typed })}
+            />
           )}
           {noCamera && <DeniedBanner text={t('pairing.cameraDenied')} />}
         </>
