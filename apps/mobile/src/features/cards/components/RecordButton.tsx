@@ -13,15 +13,14 @@ const KEEP_THE_TOUCH = { cancelable: false, blockNativeResponder: true };
 
 export function RecordButton({
   title,
-  recorder: { progress, start, stop },
+  recorder: { progress, start, stop, toggle },
 }: {
   title: string;
   recorder: Recorder;
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // A screen reader cannot hold a button down, so there it starts and stops with a tap.
-  const toggle = progress ? stop : start;
+
   return (
     <Touchable
       onPressIn={start}
@@ -30,6 +29,7 @@ export function RecordButton({
       onPress={stop}
       {...KEEP_THE_TOUCH}
       pressRetentionOffset={DRIFT}
+      // A screen reader cannot hold a button down, so there it starts and stops with a tap.
       accessibilityActions={[
         { name: 'activate', label: progress ? t('recorder.stop') : t('recorder.start') },
       ]}

@@ -75,7 +75,7 @@ export function SoundRecorder({ image, take, recorder }: SoundRecorderProps): Re
             size="compact"
             icon={progress ? 'stop' : undefined}
             title={progress ? t('recorder.stop') : t('recorder.start')}
-            onPress={progress ? recorder.stop : recorder.start}
+            onPress={recorder.toggle}
           />
         </Stack>
       )}

@@ -6,6 +6,7 @@ import { useChild } from '../../common/hooks/useChild';
 import { useSubmit } from '../../common/hooks/useSubmit';
 
 const SHORTEST_MS = 400;
+const DOUBLE_TAP_MS = 500;
 /** Stopping takes a moment, and the clip must end within the limit. */
 const STOP_AT_MS = LIMITS.soundMs - 200;
 
@@ -18,13 +19,16 @@ export interface Recorder {
   readonly failure: string | undefined;
   start(): void;
   stop(): void;
+  /** Starts or stops. A double tap counts once, so that Stop cannot record over the take. */
+  toggle(): void;
 }
 
 /** `onTake` gets the scratch path of each take that is long enough. */
 export function useRecorder(onTake: (path: string) => unknown): Recorder {
-  const { audio, files, haptics } = useApp().platform;
+  const { audio, clock, files, haptics } = useApp().platform;
   const { media } = useChild();
   const take = useRef<{ path: string; recording: Recording } | null>(null);
+  const toggledAt = useRef(-Infinity);
   const [progress, setProgress] = useState<RecordingProgress | null>(null);
   const [tooShort, setTooShort] = useState(false);
 
@@ -53,11 +57,18 @@ export function useRecorder(onTake: (path: string) => unknown): Recorder {
     setProgress(null);
   }
 
+  function toggle(): void {
+    if (clock.elapsed() - toggledAt.current < DOUBLE_TAP_MS) return;
+    toggledAt.current = clock.elapsed();
+    if (take.current) stop();
+    else start();
+  }
+
   // The recorder has no limit of its own, and does not notice a call or a switch of apps.
   const mustStop = !useForeground() || (progress?.ms ?? 0) >= STOP_AT_MS;
   const stopNow = useEffectEvent(stop);
   useEffect(() => (mustStop ? stopNow() : undefined), [mustStop]);
-  useEffect(() => () => void take.current?.recording.stop().catch(() => undefined), []);
+  useEffect(() => () => stopNow(), []);
 
   return {
     progress,
@@ -66,5 +77,6 @@ export function useRecorder(onTake: (path: string) => unknown): Recorder {
     failure: finish.failure,
     start,
     stop,
+    toggle,
   };
 }
