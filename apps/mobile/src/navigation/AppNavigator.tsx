@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardDetailScreen } from '../features/cards/screens/CardDetailScreen';
 import { NewCardScreen } from '../features/cards/screens/NewCardScreen';
@@ -17,6 +17,7 @@ import { ScenesScreen } from '../features/scenes/screens/ScenesScreen';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { ChildSettingsScreen } from '../features/settings/screens/ChildSettingsScreen';
 import { useCompanionState } from '../features/common/hooks/useApp';
+import { withdrawUndo } from '../features/common/hooks/useAttempt';
 import { ChildContext } from '../features/common/hooks/useChild';
 import { useTheme } from '../theme';
 import type { Routes } from './routes';
@@ -37,6 +38,7 @@ export function AppNavigator(): ReactNode {
   const child = useCompanionState(({ children, currentChildId }) =>
     children.find(({ id }) => id === currentChildId)
   );
+  useEffect(() => withdrawUndo, [child]);
   const theme = {
     ...DefaultTheme,
     dark,

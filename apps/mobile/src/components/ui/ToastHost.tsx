@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,9 @@ const GOOD_NEWS_MS = 3000;
 /** For a problem to be read, or an action to be reached. */
 const LONGER_MS = 8000;
 
+/** A thumb that was on its way to an action still reaches it, and not whatever lay underneath. */
+const LATE_TAP_MS = 800;
+
 function finish(toast: Toast): void {
   withdrawToast(keyOf(toast));
   toast.onSeen?.();
@@ -22,16 +25,19 @@ function finish(toast: Toast): void {
 
 function ToastView({ toast }: { toast: Toast }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const cramped = useCramped();
   const { text, tone, action } = toast;
-  const waits = useToasts(({ covers }) => covers > 0 && toast.onSeen !== undefined);
+  const waits = useToasts(({ covers }) => covers > 0 && Boolean(toast.onSeen ?? action));
+  const [expired, setExpired] = useState<Toast | null>(null);
+  const faded = expired === toast;
   useEffect(() => {
     if (waits) return;
-    const timer = setTimeout(
-      () => finish(toast),
-      toast.tone === 'success' ? GOOD_NEWS_MS : LONGER_MS
-    );
+    const shownMs = toast.tone === 'success' ? GOOD_NEWS_MS : LONGER_MS;
+    const next = toast.action && !faded ? setExpired : finish;
+    const timer = setTimeout(() => next(toast), faded ? LATE_TAP_MS : shownMs);
     return () => clearTimeout(timer);
-  }, [toast, waits]);
+  }, [toast, waits, faded]);
 
   const act = (): void => {
     finish(toast);
@@ -41,11 +47,16 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
     <TintedArea
       row
       tone={tone}
-      style={[useStyles().toast, { borderStartColor: useTheme().tones[tone].ink }]}
+      aria-hidden={faded}
+      style={[
+        styles.toast,
+        { borderStartColor: useTheme().tones[tone].ink },
+        faded && styles.faded,
+      ]}
     >
-      {!useCramped() && <Icon name={TONE_ICONS[tone]} tone={tone} size={20} />}
+      {!cramped && <Icon name={TONE_ICONS[tone]} tone={tone} size={20} />}
       <Stack fill wrap spread gap="xs">
-        <LiveText urgent variant="label">
+        <LiveText urgent variant="label" style={!cramped && styles.text}>
           {text}
         </LiveText>
         {action && <Button variant="outline" size="compact" title={action.title} onPress={act} />}
@@ -82,4 +93,7 @@ const useStyles = themedStyles(({ shadows }) => ({
     borderStartWidth: 4,
     boxShadow: shadows.raised,
   },
+  // iOS gives no touches to a view that is fainter than this.
+  faded: { opacity: 0.02 },
+  text: { flexGrow: 1, flexBasis: 110 },
 }));

@@ -2,12 +2,14 @@ import { LIMITS, StorageFullError } from '@cardlark/protocol';
 import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/ui';
+import { showToast, withdrawToast } from '../../../components/ui';
 import { PhotoError } from '../../../platform/photos';
 import { EditError } from '../../../sync/edits/editError';
 import type { Undo } from '../../../sync/types';
 
 type Attempt = (action: () => unknown) => void;
+
+const UNDO_TOAST = 'undo';
 
 export function describeError(t: TFunction, error: unknown): string {
   if (error instanceof StorageFullError) return t('problem.full');
@@ -35,11 +37,15 @@ export function useOfferUndo(): (text: string, undo: Undo) => void {
   return useCallback(
     (text, undo) =>
       showToast({
-        key: 'undo',
+        key: UNDO_TOAST,
         tone: 'info',
         text,
         action: { title: t('common.undo'), onPress: () => attempt(undo) },
       }),
     [t, attempt]
   );
+}
+
+export function withdrawUndo(): void {
+  withdrawToast(UNDO_TOAST);
 }
