@@ -28,6 +28,8 @@ test('scenes and their cards are reordered by dragging, or from a menu', async (
     /^School/,
     /^Transport/,
   ]);
+  await phone.tap('Undo');
+  await expect(phone2.id('scene-carousel').getByRole('button').last()).toContainText('School');
   await phone.tap(/^Home/);
   await drag(phone, 'Bed', -1);
   await sam.shows({ labels: ['Water', 'Bed', 'Milk'] });

@@ -2,10 +2,13 @@ import { scenesWithCard } from '@cardlark/protocol';
 import { useRef, type ReactNode } from 'react';
 import type { Undo } from '../../../sync/types';
 import { SceneChecklist } from '../../scenes/components/SceneChecklist';
+import { useTakeOut } from '../../scenes/hooks/useTakeOut';
+import { withdrawUndo } from '../../common/hooks/useAttempt';
 import { useChild, useChildState } from '../../common/hooks/useChild';
 
 export function CardScenes({ cardId }: { cardId: string }): ReactNode {
   const { scenes } = useChild();
+  const takeOut = useTakeOut();
   const sceneIds = useChildState(({ library }) =>
     scenesWithCard(library, cardId).map(({ id }) => id)
   );
@@ -14,8 +17,9 @@ export function CardScenes({ cardId }: { cardId: string }): ReactNode {
 
   function change(sceneId: string, ticked: boolean): void {
     const undo = removals.current.get(sceneId);
-    if (!ticked) removals.current.set(sceneId, scenes.removeCard(sceneId, cardId));
-    else if (undo) undo();
+    if (!ticked) return void removals.current.set(sceneId, takeOut(sceneId, cardId));
+    withdrawUndo();
+    if (undo) undo();
     else scenes.addCards(sceneId, [cardId]);
   }
 

@@ -14,6 +14,7 @@ import { CardPicture } from '../../common/components/CardPicture';
 import { useAttempt, useOfferUndo } from '../../common/hooks/useAttempt';
 import { useCard, useChild } from '../../common/hooks/useChild';
 import { useSceneCards } from '../hooks/useSceneCards';
+import { useTakeOut } from '../hooks/useTakeOut';
 
 function CardRow({ id, sorting }: SortableRowProps): ReactNode {
   const navigation = useNavigation();
@@ -36,6 +37,7 @@ export function SceneCardList({ scene, empty }: { scene: Scene; empty: ReactElem
   const { scenes, store } = useChild();
   const attempt = useAttempt();
   const offerUndo = useOfferUndo();
+  const takeOut = useTakeOut();
   const cardIds = useSceneCards(scene.id, (cards) => cards.map(({ id }) => id));
   const move = useCallback(
     (id: string, to: number) => attempt(() => scenes.moveCard(scene.id, id, to)),
@@ -60,10 +62,7 @@ export function SceneCardList({ scene, empty }: { scene: Scene; empty: ReactElem
 
   function remove(): void {
     close();
-    offerUndo(
-      t('editor.removed', { name: managed?.label, scene: scene.name }),
-      scenes.removeCard(scene.id, managedId)
-    );
+    takeOut(scene.id, managedId);
   }
 
   return (

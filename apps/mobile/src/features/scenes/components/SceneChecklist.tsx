@@ -6,7 +6,7 @@ import { useAttempt } from '../../common/hooks/useAttempt';
 import { useChildName, useScenes } from '../../common/hooks/useChild';
 import { useNewScene } from '../hooks/useNewScene';
 
-/** The rest wait behind a button, so that 50 scenes do not bury what follows the list. */
+/** Unticked scenes past this wait behind a button, so that 50 do not bury what follows. */
 const SHOWN_AT_FIRST = 12;
 
 interface SceneChecklistProps {
@@ -25,6 +25,11 @@ export function SceneChecklist({ sceneIds, onChange }: SceneChecklistProps): Rea
     setShown(Infinity);
     attempt(() => onChange(sceneId, true));
   });
+  // A row that is unticked stays, so that the next one does not come under the finger.
+  const [tickedAtFirst] = useState(sceneIds);
+  const rows = scenes.filter(
+    ({ id }, index) => index < shown || sceneIds.includes(id) || tickedAtFirst.includes(id)
+  );
   const count = scenes.filter(({ id }) => sceneIds.includes(id)).length;
 
   return (
@@ -37,7 +42,7 @@ export function SceneChecklist({ sceneIds, onChange }: SceneChecklistProps): Rea
       </LiveText>
       {scenes.length > 0 && (
         <Panel flush>
-          {scenes.slice(0, shown).map(({ id, name }) => {
+          {rows.map(({ id, name }) => {
             const checked = sceneIds.includes(id);
             return (
               <CheckRow
@@ -48,7 +53,7 @@ export function SceneChecklist({ sceneIds, onChange }: SceneChecklistProps): Rea
               />
             );
           })}
-          {scenes.length > shown && (
+          {scenes.length > rows.length && (
             <Button
               variant="plain"
               icon="expand"

@@ -10,7 +10,7 @@ import {
   type SortableRowProps,
 } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAttempt } from '../../common/hooks/useAttempt';
+import { useAttempt, useOfferUndo } from '../../common/hooks/useAttempt';
 import { useChild } from '../../common/hooks/useChild';
 import { NoScenes } from '../components/NoScenes';
 import { SceneDialog } from '../components/SceneDialog';
@@ -31,7 +31,8 @@ function SceneRow({ id, sorting }: SortableRowProps): ReactNode {
 
 export function ScenesScreen({ navigation }: ScreenProps<'Scenes'>): ReactNode {
   const { t } = useTranslation();
-  const { scenes } = useChild();
+  const { scenes, store } = useChild();
+  const offerUndo = useOfferUndo();
   const attempt = useAttempt();
   const sceneIds = useSceneIds();
   const [managedId, setManagedId] = useState<string | null>(null);
@@ -39,8 +40,13 @@ export function ScenesScreen({ navigation }: ScreenProps<'Scenes'>): ReactNode {
     navigation.navigate('SceneEditor', { sceneId })
   );
   const move = useCallback(
-    (id: string, to: number) => attempt(() => scenes.move(id, to)),
-    [attempt, scenes]
+    (id: string, to: number) =>
+      attempt(() => {
+        const name = store.getState().library.scenes.get(id)?.name;
+        const undo = scenes.move(id, to);
+        if (undo) offerUndo(t('editor.moved', { name }), undo);
+      }),
+    [t, attempt, offerUndo, store, scenes]
   );
 
   return (
