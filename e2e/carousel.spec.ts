@@ -174,3 +174,28 @@ test('with no scenes it offers one, and an empty scene says that the child sees 
   await phone.tap('Add 1 card');
   await expect.poll(() => bench.shown('Sam')).toMatchObject({ scene: 'Park', labels: ['Duck'] });
 });
+
+test("the warning of a blank screen follows the child's device, not what waits to be sent", async ({
+  phone,
+  sam,
+}) => {
+  await phone.tap(/^Transport/);
+  await expect(phone.text("Sam sees 'Transport'")).toBeVisible();
+  await sam.leave();
+  await phone.tap('Scenes', /^Transport/);
+  for (const label of ['Water', 'Bus'])
+    await phone.tap(`Options for ${label}`, 'Remove from scene');
+  await expect(phone.text(/so Sam will see nothing/)).toBeVisible();
+  await phone.tap('Back', 'Back');
+  await expect(tile(phone, 'Transport')).toContainText('Shows a blank screen');
+  await sam.comeBack();
+  await expect(phone.text(/so Sam now sees nothing/)).toBeVisible();
+
+  await sam.leave();
+  await phone.tap('Add cards');
+  await phone.role('checkbox', 'Bus').click();
+  await phone.tap('Add 1 card');
+  await expect(phone.text('Sam sees nothing until your changes arrive.')).toBeVisible();
+  await sam.comeBack();
+  await expect(phone.text(/sees nothing/)).toBeHidden();
+});

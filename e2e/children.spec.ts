@@ -1,4 +1,4 @@
-import { expect, renameCard, test } from './support/fixtures';
+import { expect, renameCard, SAM, test, typeCode } from './support/fixtures';
 
 test('a long press renames a child on this phone, and unpairing says what is lost', async ({
   phone,
@@ -23,11 +23,17 @@ test("a lost device's library is restored to a new one, only when asked", async 
   sam,
 }) => {
   await sam.leave();
-  await bench.addChild({ name: 'New tablet' });
+  await phone.tap('Child settings', 'Unpair');
+  await expect(phone.text(/this may be the only copy/)).toBeVisible();
+  await phone.tap('Cancel', 'Back');
+  await bench.addChild({ name: 'New tablet', scenes: ['Park'] });
   await bench.pair(1, 'New tablet');
   await phone.tap('Library');
   await expect(phone.text('No cards yet — create the first one')).toBeVisible();
-  await phone.tap('Back', 'Child settings', /^Restore from Sam/);
+  await phone.tap('Back', 'Restore cards');
+  await expect(phone.text(/first delete this device's empty scenes/)).toBeVisible();
+  await phone.tap('Back', 'Scenes', 'Options for Park', 'Delete', 'Delete', 'Close');
+  await phone.tap('Back', 'Restore cards', /^Restore from Sam/);
   await expect(phone.text("Copy the library of 'Sam' to 'New tablet'?")).toBeVisible();
   expect((await bench.shown('New tablet')).labels).toEqual([]);
   await phone.tap('Restore');
@@ -97,4 +103,25 @@ test("the system's Back closes a child's menu first, and then the picker", async
   await phone.role('button', 'Options for Sam').press('Escape');
   await phone.tap(/^Transport/);
   await sam.shows({ scene: 'Transport' });
+});
+
+test('a restore says beforehand how many cards this phone cannot bring back', async ({
+  bench,
+  phone,
+}) => {
+  await phone.set('Storage', 'low');
+  await bench.addChild(SAM);
+  await phone.tap("Pair a child's device");
+  await typeCode(phone, await bench.showCode('Sam'));
+  await phone.role('textbox', 'Your name').fill('Mum');
+  await phone.tap('Continue');
+  await expect(phone.text('Free up space to finish syncing')).toBeVisible();
+  await phone.tap('Continue');
+  await expect(phone.text("Not all of Sam's cards have arrived yet.")).toBeVisible();
+
+  await bench.setInRange(1, 'Sam', false);
+  await bench.addChild({ name: 'New tablet' });
+  await bench.pair(1, 'New tablet');
+  await phone.tap('Restore cards', 'Restore from Sam 0 cards');
+  await expect(phone.text(/will be left out: 6 of 6\./)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { expect, renameCard, test } from './support/fixtures';
+import { expect, openCard, renameCard, test } from './support/fixtures';
 
 /** A spot that lies in both boxes. */
 function overlap(a, b) {
@@ -80,4 +80,97 @@ test('a notice that comes while the camera is open waits to be seen', async ({
   await page.waitForTimeout(9000);
   await phone.tap('Cancel');
   await expect(notice).toBeVisible();
+});
+
+test('a tap on Undo that comes just too late does not reach the button underneath', async ({
+  phone,
+  sam,
+}) => {
+  await phone.tap('Scenes', /^Transport/, 'Options for Water', 'Remove from scene');
+  await phone.role('button', 'Undo').evaluate(async (button) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    while (button.isConnected && !button.closest('[aria-hidden=true]'))
+      await new Promise((resolve) => setTimeout(resolve, 20));
+    document.elementFromPoint(x + width / 2, y + height / 2).click();
+  });
+  await expect(phone.id('sortable-row')).toHaveText(['Water', 'Bus']);
+  await sam.shows({ scene: 'Home' });
+});
+
+test("a stray tap on a card's scene can be undone after leaving the card", async ({
+  phone,
+  sam,
+}) => {
+  await openCard(phone, 'Milk');
+  await phone.role('checkbox', 'Home').click();
+  await sam.shows({ labels: ['Water', 'Bed'] });
+  await phone.tap('Back', 'Undo');
+  await sam.shows({ labels: ['Water', 'Milk', 'Bed'] });
+});
+
+test("saving an untouched name keeps another caregiver's rename", async ({
+  bench,
+  phone,
+  phone2,
+  sam,
+}) => {
+  await bench.pair(2, 'Sam');
+  await openCard(phone, 'Milk');
+  await phone.tap('Rename');
+  await renameCard(phone2, 'Milk', 'Oat milk');
+  await expect(phone.text('Oat milk')).toBeVisible();
+  await phone.tap('Save', 'Back');
+  await expect(phone.id('library-card').filter({ hasText: 'Oat milk' })).toBeVisible();
+  await sam.shows({ labels: ['Water', 'Oat milk', 'Bed'] });
+});
+
+test('Back in Add cards asks before it drops the ticks', async ({ phone, sam }) => {
+  await phone.tap('Scenes', /^Home/, 'Add cards');
+  await phone.role('checkbox', 'Kite').click();
+  await phone.tap('Back', 'Keep editing', 'Add 1 card');
+  await sam.shows({ labels: ['Water', 'Milk', 'Bed', 'Kite'] });
+});
+
+test('a take survives Back in the middle of it, and a double tap on Stop', async ({
+  phone,
+  sam,
+}) => {
+  await sam.leave();
+  await phone.tap('New card');
+  await phone.takePhoto();
+  await phone.tap('Record without holding');
+  await expect(phone.text(/^\d seconds left$/)).toBeVisible();
+  await phone.tap('Back', 'Next');
+  await expect(phone.role('button', 'Play sound')).toBeVisible();
+
+  await phone.tap('Record without holding');
+  await expect(phone.text(/^\d seconds left$/)).toBeVisible();
+  const title = await phone.role('button', 'Stop recording').evaluate(async (button) => {
+    // Time stands still, so that a busy computer cannot make two taps of the double one.
+    const now = performance.now();
+    performance.now = () => now;
+    for (let tap = 0; tap < 2; tap++) {
+      button.click();
+      await new Promise((resolve) => setTimeout(resolve, 500));
+    }
+    delete performance.now;
+    return button.textContent;
+  });
+  expect(title).toBe('Record without holding');
+});
+
+test('a new card gets nothing from an unfinished one', async ({ phone, sam }) => {
+  await phone.tap('New card');
+  await phone.takePhoto();
+  await phone.holdToRecord(900);
+  await phone.tap('Next');
+  await phone.role('textbox', 'Label').fill('Coffee');
+  await phone.tap('Back');
+  await phone.restart();
+  await phone.tap('Scenes', /^Home/, 'New card', 'Discard it and start a new one');
+  await phone.takePhoto();
+  await phone.tap('Skip');
+  await phone.role('textbox', 'Label').pressSequentially('Grass');
+  await phone.tap('Save');
+  await sam.shows({ labels: ['Water', 'Milk', 'Bed', 'Grass'] });
 });

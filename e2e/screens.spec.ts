@@ -122,11 +122,29 @@ for (const { language, width, colorScheme, text } of LOOKS) {
     await look('preview');
     await tap('editor.addCards');
     await look('add-cards');
+    await phone.role('checkbox', 'Book').click();
     await tap('common.back');
+    await look('discard-ticks');
+    await tap('wizard.discard');
     await options('Home');
     await tap('common.delete');
     await look('delete-scene');
     await tap('common.delete');
     await look('undo');
+    await tap('common.back', 'wizard.title');
+    await phone.tap(t('photo.take'), 'Shutter', 'Use photo', t('photo.cropChoose'));
+    await expect(phone.text(t('recorder.title'))).toBeVisible();
+    await phone.restart();
+    await tap('scenes.title');
+    await phone.tap(/^Saturday/);
+    await look('empty-scene');
+    await tap('wizard.title');
+    await look('unfinished');
+
+    await bench.addChild({ name: 'Noor' });
+    await bench.pair(1, 'Noor');
+    await look('new-device');
+    await tap('restore.title');
+    await look('restore');
   });
 }

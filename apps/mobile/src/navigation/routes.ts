@@ -6,7 +6,8 @@ export type Routes = {
   About: undefined;
   InitialSync: undefined;
   Library: undefined;
-  NewCard: undefined;
+  /** With `newIn`, a card for those scenes was asked for while another is unfinished. */
+  NewCard: { newIn?: string[] } | undefined;
   CardDetail: { cardId: string };
   ReplacePhoto: { cardId: string };
   ReplaceSound: { cardId: string };

@@ -13,6 +13,8 @@ import type { MediaProgress } from './types';
 /** For the time left, until files of that kind have come. */
 const USUAL_BYTES: Record<MediaKind, number> = { image: 40_000, sound: 16_000 };
 
+const A_FEW_CARDS = 5;
+
 /** Which of a child's files this phone lacks, which of them to fetch first, and how long it takes. */
 export class MediaDemand {
   /** Set by the session that is fetching. */
@@ -48,6 +50,15 @@ export class MediaDemand {
       bytesLeft += (hashes.size - held.length) * (meanSize(held) || USUAL_BYTES[kind]);
     }
     return { received, total, secondsLeft: this.bytesPerSecond && bytesLeft / this.bytesPerSecond };
+  }
+
+  isFarBehind(library: Library): boolean {
+    let lacking = 0;
+    for (const card of library.cards.values()) {
+      const whole = card.deleted || mediaOf(card).every((hash) => this.media.find(hash));
+      if (!whole && ++lacking > A_FEW_CARDS) return true;
+    }
+    return false;
   }
 
   private *byUrgency(library: Library): Generator<string> {

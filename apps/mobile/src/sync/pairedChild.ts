@@ -83,6 +83,7 @@ export class PairedChild implements Child {
       scratchPath: (kind) => media.scratchPath(kind),
       hurry: (hash) => demand.hurry(hash),
       progress: () => demand.progress(ledger.records),
+      isFarBehind: () => demand.isFarBehind(ledger.records),
     };
     this.sweeper = new Watchdog(platform.clock, SWEEP_AFTER_MS, () => this.sweep());
     this.seenTimer = new Watchdog(platform.clock, NOTE_SEEN_MS, () => this.noteSeen());

@@ -72,6 +72,8 @@ export interface ChildState extends LinkStatus {
   readonly library: Library;
   /** The scene that the child's device last said it shows. */
   readonly shownSceneId: string | null;
+  /** That scene has no cards there, whatever is waiting to be sent. */
+  readonly shownSceneIsBlank: boolean;
   readonly waitingCount: number;
   /** It can grow in place, so select what it has, not the set. */
   readonly unsentCardIds: ReadonlySet<string>;
@@ -147,4 +149,6 @@ export interface ChildMedia {
   /** Fetches this file ahead of the rest, until the returned function is called. */
   hurry(hash: string): () => void;
   progress(): MediaProgress;
+  /** More files are missing than a few new cards account for. */
+  isFarBehind(): boolean;
 }

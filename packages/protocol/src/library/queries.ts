@@ -40,6 +40,12 @@ export function shownCards(library: Library): Card[] {
   return scene ? sceneCards(library, scene) : liveCards(library);
 }
 
+/** The active scene, if it has no cards and so leaves the child's screen blank. */
+export function blankSceneId(library: Library): string | null {
+  const scene = liveScene(library, library.settings.activeSceneId);
+  return scene && !scene.cardIds.some((id) => liveCard(library, id)) ? scene.id : null;
+}
+
 /** The scene that takes over when the active one is deleted. With none, every card shows. */
 export function fallbackScene(library: Library, deletedId: string): Scene | undefined {
   return liveScenes(library).find(
@@ -58,6 +64,11 @@ export function mediaOf(holder: { image: string | null; sound: string | null }):
   return [holder.image, holder.sound].filter((hash) => hash !== null);
 }
 
+export function hasCards(library: Cards): boolean {
+  for (const card of library.cards.values()) if (!card.deleted) return true;
+  return false;
+}
+
 export function isEmptyLibrary(library: Library): boolean {
-  return liveScenes(library).length === 0 && liveCards(library).length === 0;
+  return liveScenes(library).length === 0 && !hasCards(library);
 }

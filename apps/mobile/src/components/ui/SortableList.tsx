@@ -47,6 +47,7 @@ export function SortableList({ ids, Row, onMove, onOptions, empty }: SortableLis
       ListEmptyComponent={empty}
       // A dialog that `empty` opens would lose its first tap to the list.
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}
     />

@@ -7,7 +7,7 @@ import {
   type Op,
 } from '@cardlark/protocol';
 import type { ChildParts } from '../childParts';
-import type { RestoreReport } from '../types';
+import type { ChildMedia, RestoreReport } from '../types';
 import { queue } from './common';
 import { EditError } from './editError';
 import { additions, newCard, newScene } from './newRecords';
@@ -18,20 +18,26 @@ export async function restoreLibrary(from: ChildParts, to: ChildParts): Promise<
   checkEmpty(to);
   return to.media.copyFrom(from.media, liveCards(library).flatMap(mediaOf), () => {
     checkEmpty(to);
-    const { ops, report } = copyOf(library, to);
-    queue(to, ops);
-    return report;
+    queue(to, copyOf(library, to));
+    return restorable(library, (hash) => to.media.path(hash));
   });
+}
+
+/** How much of a library its files on this phone can bring back. */
+export function restorable(library: Library, pathOf: ChildMedia['path']): RestoreReport {
+  const all = liveCards(library);
+  const cards = all.filter(({ image }) => pathOf(image));
+  const withoutSound = cards.filter(({ sound }) => sound && !pathOf(sound)).length;
+  return { restored: cards.length, withoutPicture: all.length - cards.length, withoutSound };
 }
 
 function checkEmpty({ ledger }: ChildParts): void {
   if (!ledger.mark.hasRecords || !isEmptyLibrary(ledger.library)) throw new EditError('notEmpty');
 }
 
-function copyOf(library: Library, to: ChildParts): { ops: Op[]; report: RestoreReport } {
+function copyOf(library: Library, to: ChildParts): Op[] {
   const held = (hash: string | null): string | null => (hash && to.media.find(hash) ? hash : null);
-  const all = liveCards(library);
-  const cards = all.filter(({ image }) => held(image));
+  const cards = liveCards(library).filter(({ image }) => held(image));
   const copies = new Map(
     cards.map((card) => [card.id, newCard(to, { ...card, sound: held(card.sound) })])
   );
@@ -51,9 +57,5 @@ function copyOf(library: Library, to: ChildParts): { ops: Op[]; report: RestoreR
     if (scene.id === activeSceneId) ops.push({ op: 'scene.activate', sceneId });
   }
 
-  const withoutSound = cards.filter(({ sound }) => sound !== held(sound)).length;
-  return {
-    ops,
-    report: { restored: cards.length, withoutPicture: all.length - cards.length, withoutSound },
-  };
+  return ops;
 }

@@ -1,4 +1,4 @@
-import { applyEdits, applyPatch, type Library, type Patch } from '@cardlark/protocol';
+import { applyEdits, applyPatch, blankSceneId, type Library, type Patch } from '@cardlark/protocol';
 import { dequal } from 'dequal';
 import type { Database, Statement } from '../../platform/database';
 import { updateChild } from '../../storage/children';
@@ -27,6 +27,7 @@ export type LedgerView = Pick<
   ChildState,
   | 'library'
   | 'shownSceneId'
+  | 'shownSceneIsBlank'
   | 'waitingCount'
   | 'unsentCardIds'
   | 'notices'
@@ -96,9 +97,11 @@ export class Ledger {
   view(): LedgerView {
     const due = dueNotices([...this.notices.values()], this.records, this.mark.libraryVersion);
     if (!dequal(due, this.due)) this.due = due;
+    const device = this.acknowledged();
     return {
       library: this.library,
-      shownSceneId: this.acknowledged().settings.activeSceneId,
+      shownSceneId: device.settings.activeSceneId,
+      shownSceneIsBlank: blankSceneId(device) !== null,
       ...this.unsent,
       notices: this.due,
       draft: this.draft,

@@ -4,7 +4,7 @@ import type { Action } from '../../../components/ui';
 import { useAttempt } from '../../common/hooks/useAttempt';
 import { useChild } from '../../common/hooks/useChild';
 
-/** Opens the wizard, with a scene ticked if one is given. An unfinished card is taken up again. */
+/** Opens the wizard, with a scene ticked if one is given.  */
 export function useNewCard(sceneId?: string): Action {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -14,8 +14,8 @@ export function useNewCard(sceneId?: string): Action {
   function open(): void {
     const { draft } = child.store.getState();
     const ticked = sceneId ? [sceneId] : [];
-    if (!draft?.photo) child.draft.begin(ticked);
-    else if (sceneId) child.draft.update({ sceneIds: [...draft.sceneIds, ...ticked] });
+    if (draft?.photo) return navigation.navigate('NewCard', { newIn: ticked });
+    child.draft.begin(ticked);
     navigation.navigate('NewCard');
   }
 

@@ -6,7 +6,7 @@ import { GoneScreen } from '../../common/components/GoneScreen';
 import { useApp } from '../../common/hooks/useApp';
 import { useCard, useChild } from '../../common/hooks/useChild';
 import { useSubmit } from '../../common/hooks/useSubmit';
-import { LeaveGuard } from '../components/LeaveGuard';
+import { LeaveGuard } from '../../common/components/LeaveGuard';
 import { SoundRecorder } from '../components/SoundRecorder';
 import { useRecorder } from '../hooks/useRecorder';
 
@@ -43,7 +43,7 @@ export function ReplaceSoundScreen({ route }: ScreenProps<'ReplaceSound'>): Reac
       {save.failure && <Banner tone="danger" text={save.failure} />}
       <SoundRecorder image={card.image} take={take} recorder={recorder} />
       <LeaveGuard
-        unsaved={take !== null}
+        unsaved={take !== null || recorder.busy}
         done={done}
         title={t('recorder.discardTitle')}
         text={t('recorder.discardText')}

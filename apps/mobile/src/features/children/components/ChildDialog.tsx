@@ -1,3 +1,4 @@
+import { hasCards } from '@cardlark/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, Menu } from '../../../components/ui';
@@ -22,6 +23,10 @@ export function ChildDialog({
   const [task, setTask] = useState(start);
   const name = useStateOf(child, (state) => state.name);
   const count = useStateOf(child, (state) => state.waitingCount);
+  const maybeLost = useStateOf(
+    child,
+    ({ connection, library }) => connection !== 'connected' && hasCards(library)
+  );
   const titles = {
     menu: name,
     rename: t('common.rename'),
@@ -55,7 +60,10 @@ export function ChildDialog({
       {task === 'unpair' && (
         <ConfirmForm
           text={t('children.unpairText', { child: name })}
-          warning={count > 0 ? t('children.unpairLoses', { count }) : undefined}
+          warnings={[
+            count > 0 && t('children.unpairLoses', { count }),
+            maybeLost && t('children.unpairOnlyCopy'),
+          ]}
           confirmTitle={t('children.unpair')}
           onConfirm={() => companion.unpair(child.id)}
           onClose={onClose}

@@ -8,7 +8,7 @@ import { useTextRule } from '../hooks/useTextRule';
 interface ConfirmFormProps {
   text: string;
   /** What will be lost. */
-  warning?: string;
+  warnings?: (string | false | undefined)[];
   confirmTitle: string;
   cancelTitle?: string;
   variant?: 'primary' | 'danger';
@@ -19,7 +19,7 @@ interface ConfirmFormProps {
 /** The children of a dialog that asks before doing something. */
 export function ConfirmForm({
   text,
-  warning,
+  warnings = [],
   confirmTitle,
   cancelTitle,
   variant = 'danger',
@@ -31,7 +31,7 @@ export function ConfirmForm({
   return (
     <>
       <Text colour="secondary">{text}</Text>
-      {warning && <Banner text={warning} />}
+      {warnings.map((warning) => warning && <Banner key={warning} text={warning} />)}
       {failure && <Banner tone="danger" text={failure} />}
       <Stack wrap>
         <Button
@@ -71,7 +71,9 @@ export function NameForm({
 }: NameFormProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState(initial);
-  const { submit, busy, failure } = useSubmit(() => onSubmit(text), onClose);
+  // Saving the text as it was would take back another caregiver's change from meanwhile.
+  const [untouched] = useState(initial);
+  const { submit, busy, failure } = useSubmit(() => text === untouched || onSubmit(text), onClose);
   const { error, check } = useTextRule(text, max, !busy && isTaken?.(text));
   const save = (): void => {
     if (check()) submit();

@@ -3,18 +3,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui';
 import { BluetoothBanner } from '../../common/components/PermissionBanners';
-import { useChildName, useChildState } from '../../common/hooks/useChild';
+import { useChild, useChildName, useChildState } from '../../common/hooks/useChild';
+import { useRestoreSources } from '../../settings/hooks/useRestoreSources';
 
 /** Whatever needs the caregiver's attention. */
 export function HomeBanners(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const child = useChildName();
+  const { media } = useChild();
+  const canRestore = useRestoreSources().length > 0;
   const state = useChildState(({ needsPairing, phoneFull, deviceFull, hasRecords, draft }) => ({
     needsPairing,
     phoneFull,
     deviceFull,
-    hasRecords,
+    incomplete: !hasRecords || media.isFarBehind(),
     hasDraft: Boolean(draft?.photo),
   }));
   return (
@@ -28,13 +31,23 @@ export function HomeBanners(): ReactNode {
       )}
       {state.phoneFull && <Banner text={t('status.phoneFull')} />}
       {state.deviceFull && <Banner text={t('status.deviceFull', { child })} />}
-      {!state.hasRecords && (
+      {state.incomplete && (
         <Banner
           tone="info"
           text={t('status.incomplete', { child })}
           action={{
             title: t('status.showProgress'),
             onPress: () => navigation.navigate('InitialSync'),
+          }}
+        />
+      )}
+      {canRestore && (
+        <Banner
+          tone="info"
+          text={t('restore.text')}
+          action={{
+            title: t('restore.title'),
+            onPress: () => navigation.navigate('ChildSettings'),
           }}
         />
       )}

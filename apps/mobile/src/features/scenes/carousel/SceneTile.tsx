@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
-import { Stack, Text, Touchable } from '../../../components/ui';
+import { Badge, Stack, Text, Touchable } from '../../../components/ui';
 import { radius, size, space, themedStyles } from '../../../theme';
 import { Mosaic } from '../components/Mosaic';
 import { SceneBadge } from '../components/SceneBadge';
@@ -24,6 +24,7 @@ export const SceneTile = memo(function SceneTile({
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, count, status } = useSceneSummary(sceneId);
+  const rows = useWindowDimensions().height < size.tallScreen ? 1 : 2;
   return (
     <View style={[styles.slot, { width }]}>
       <Touchable
@@ -40,11 +41,15 @@ export const SceneTile = memo(function SceneTile({
             {t('common.cards', { count })}
           </Text>
         </Stack>
-        <Mosaic
-          sceneId={sceneId}
-          columns={3}
-          rows={useWindowDimensions().height < size.tallScreen ? 1 : 2}
-        />
+        {count > 0 ? (
+          <Mosaic sceneId={sceneId} columns={3} rows={rows} />
+        ) : (
+          <Stack centred style={styles.blank}>
+            <Stack row>
+              <Badge tone="warning" icon="warning" text={t('switcher.blank')} />
+            </Stack>
+          </Stack>
+        )}
         {status ? (
           <SceneBadge status={status} />
         ) : (
@@ -70,6 +75,7 @@ const useStyles = themedStyles(({ colours, shadows }) => ({
     backgroundColor: colours.surface,
     boxShadow: shadows.card,
   },
+  blank: { flexGrow: 1, minHeight: size.control },
   active: { borderColor: colours.primary },
   idle: { paddingVertical: space.xs },
 }));

@@ -81,7 +81,7 @@ export function SceneDialog({ sceneId, onClose, onDeleted }: SceneDialogProps): 
       {task === 'delete' && (
         <ConfirmForm
           text={t('scenes.deleteText')}
-          warning={consequence}
+          warnings={[consequence]}
           confirmTitle={t('common.delete')}
           onConfirm={remove}
           onClose={onClose}

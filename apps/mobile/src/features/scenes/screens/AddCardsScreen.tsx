@@ -10,6 +10,7 @@ import { NoCards } from '../../library/components/NoCards';
 import { useCardSearch } from '../../library/hooks/useCardSearch';
 import { CardPicture } from '../../common/components/CardPicture';
 import { GoneScreen } from '../../common/components/GoneScreen';
+import { LeaveGuard } from '../../common/components/LeaveGuard';
 import { useAttempt } from '../../common/hooks/useAttempt';
 import { useChild, useChildState, useScene } from '../../common/hooks/useChild';
 import { useListReset } from '../../common/hooks/useListReset';
@@ -35,7 +36,7 @@ const Choice = memo(function Choice({ card, alreadyIn, picked, onToggle }: Choic
   );
 });
 
-export function AddCardsScreen({ navigation, route }: ScreenProps<'AddCards'>): ReactNode {
+export function AddCardsScreen({ route }: ScreenProps<'AddCards'>): ReactNode {
   const { t } = useTranslation();
   const { scenes } = useChild();
   const attempt = useAttempt();
@@ -47,6 +48,7 @@ export function AddCardsScreen({ navigation, route }: ScreenProps<'AddCards'>): 
   const list = useListReset<Card>(query);
 
   const [ticked, setTicked] = useState<string[]>([]);
+  const [done, setDone] = useState(false);
   // Another caregiver may add or delete a card while it is ticked here.
   const picked = useChildState(({ library }) =>
     ticked.filter((id) => liveCard(library, id) && !members.has(id))
@@ -59,7 +61,7 @@ export function AddCardsScreen({ navigation, route }: ScreenProps<'AddCards'>): 
 
   function add(): void {
     scenes.addCards(sceneId, picked);
-    navigation.goBack();
+    setDone(true);
   }
 
   if (!scene) return <GoneScreen kind="scenes" />;
@@ -90,6 +92,13 @@ export function AddCardsScreen({ navigation, route }: ScreenProps<'AddCards'>): 
         )}
         ListEmptyComponent={<NoCards query={query} />}
         contentContainerStyle={styles.list}
+      />
+      <LeaveGuard
+        unsaved={count > 0}
+        done={done}
+        title={t('editor.discardTitle')}
+        text={t('editor.discardText')}
+        onDiscard={() => setDone(true)}
       />
     </Screen>
   );

@@ -1,7 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, EmptyState, Header, Screen, Segments, Stack } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Header,
+  Screen,
+  Segments,
+  Stack,
+} from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
 import { size } from '../../../theme';
 import { useNewCard } from '../../cards/hooks/useNewCard';
@@ -11,6 +19,7 @@ import { ChildScreenPreview } from '../components/ChildScreenPreview';
 import { SceneBadge } from '../components/SceneBadge';
 import { SceneCardList } from '../components/SceneCardList';
 import { SceneDialog } from '../components/SceneDialog';
+import { useBlankWarning } from '../hooks/useBlankWarning';
 import { useSceneCards } from '../hooks/useSceneCards';
 import { useSceneSummary } from '../hooks/useSceneSummary';
 import { useSceneSwitch } from '../hooks/useSceneSwitch';
@@ -22,7 +31,7 @@ function ShowScene({ sceneId }: { sceneId: string }): ReactNode {
   return (
     <Stack wrap centred style={styles.status}>
       {status ? (
-        <Stack>
+        <Stack row>
           <SceneBadge status={status} />
         </Stack>
       ) : (
@@ -35,6 +44,17 @@ function ShowScene({ sceneId }: { sceneId: string }): ReactNode {
         />
       )}
       {undo && <Button {...undo} variant="plain" size="compact" />}
+    </Stack>
+  );
+}
+
+function EmptyScene({ sceneId }: { sceneId: string }): ReactNode {
+  const { t } = useTranslation();
+  const warning = useBlankWarning();
+  return (
+    <Stack gap="none">
+      {warning?.sceneId === sceneId && <Banner text={warning.text} />}
+      <EmptyState icon="photos" title={t('editor.emptyTitle')} text={t('editor.emptyText')} />
     </Stack>
   );
 }
@@ -56,9 +76,7 @@ export function SceneEditorScreen({ navigation, route }: ScreenProps<'SceneEdito
     value,
     title: t(`editor.${value}Tab`),
   }));
-  const empty = (
-    <EmptyState icon="photos" title={t('editor.emptyTitle')} text={t('editor.emptyText')} />
-  );
+  const empty = <EmptyScene sceneId={sceneId} />;
   return (
     <Screen
       list

@@ -1,7 +1,8 @@
-import { isEmptyLibrary, liveCards } from '@cardlark/protocol';
+import { isEmptyLibrary } from '@cardlark/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   Dialog,
   IconTile,
   Panel,
@@ -11,28 +12,32 @@ import {
   Stack,
   Text,
 } from '../../../components/ui';
+import { restorable } from '../../../sync/edits/restore';
 import type { Child } from '../../../sync/types';
 import { ConfirmForm } from '../../common/components/DialogForms';
-import { useApp, useCompanionState } from '../../common/hooks/useApp';
+import { useApp } from '../../common/hooks/useApp';
 import { useChild, useChildName, useChildState, useStateOf } from '../../common/hooks/useChild';
+import { useRestoreSources } from '../hooks/useRestoreSources';
 
-/** For a device that replaces a lost or reset one. It shows only while the library is empty. */
+/** For a device that replaces a lost or reset one. It shows only while that has no cards. */
 export function RestoreLibrary(): ReactNode {
   const { t } = useTranslation();
-  const empty = useChildState(({ hasRecords, library }) => hasRecords && isEmptyLibrary(library));
-  const sources = useCompanionState((state) => state.children).filter(
-    ({ store }) => !isEmptyLibrary(store.getState().library)
-  );
-  if (!empty || sources.length === 0) return null;
+  const empty = useChildState(({ library }) => isEmptyLibrary(library));
+  const sources = useRestoreSources();
+  if (sources.length === 0) return null;
   return (
     <Stack gap="sm">
       <SectionTitle title={t('restore.title')} />
       <Text colour="secondary">{t('restore.text')}</Text>
-      <Panel flush>
-        {sources.map((source) => (
-          <Source key={source.id} source={source} />
-        ))}
-      </Panel>
+      {empty ? (
+        <Panel flush>
+          {sources.map((source) => (
+            <Source key={source.id} source={source} />
+          ))}
+        </Panel>
+      ) : (
+        <Banner tone="info" text={t('restore.scenesFirst')} />
+      )}
     </Stack>
   );
 }
@@ -42,24 +47,27 @@ function Source({ source }: { source: Child }): ReactNode {
   const { companion } = useApp();
   const target = useChild();
   const names = { source: useStateOf(source, (state) => state.name), child: useChildName() };
-  const count = useStateOf(source, ({ library }) => liveCards(library).length);
+  const { restored, withoutPicture, withoutSound } = useStateOf(source, ({ library }) =>
+    restorable(library, source.media.path)
+  );
+  const warnings = [
+    withoutPicture > 0 &&
+      t('restore.partial', { missing: withoutPicture, total: restored + withoutPicture }),
+    withoutSound > 0 && t('restore.withoutSound', { count: withoutSound }),
+  ];
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
 
   async function restore(): Promise<void> {
     const report = await companion.restore(source.id, target.id);
     showToast({ tone: 'success', text: t('restore.done', { count: report.restored }) });
-    for (const gap of ['withoutSound', 'withoutPicture'] as const) {
-      if (report[gap] > 0)
-        showToast({ tone: 'warning', text: t(`restore.${gap}`, { count: report[gap] }) });
-    }
   }
 
   return (
     <>
       <Row
         title={t('restore.from', names)}
-        detail={t('common.cards', { count })}
+        detail={t('common.cards', { count: restored })}
         leading={<IconTile name="restore" />}
         onPress={() => setAsking(true)}
       />
@@ -68,6 +76,7 @@ function Source({ source }: { source: Child }): ReactNode {
           <ConfirmForm
             variant="primary"
             text={t('restore.confirmText', names)}
+            warnings={warnings}
             confirmTitle={t('restore.confirm')}
             onConfirm={restore}
             onClose={close}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/ui';
-import { ConfirmForm } from '../../common/components/DialogForms';
+import { ConfirmForm } from './DialogForms';
 
 interface LeaveGuardProps {
   unsaved: boolean;
