@@ -95,3 +95,9 @@ test('reordering does not bring a deleted scene back', () => {
   );
   expect(liveScenes(next).map(({ id }) => id)).toEqual(['Park', 'Home']);
 });
+
+test('a delete still picks the next scene when a half-done pull has brought only its record', () => {
+  const remove = { op: 'scene.delete', sceneId: 'Home' };
+  const halfPulled = { ...start, scenes: apply(start, remove).scenes };
+  expect(apply(halfPulled, remove).settings.activeSceneId).toBe('Park');
+});

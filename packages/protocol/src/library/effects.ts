@@ -66,8 +66,8 @@ function upsertScene(library: Library, op: OpOf<'scene.upsert'>, updatedAt: stri
 
 function deleteScene(library: Library, sceneId: string, updatedAt: string): Patch {
   const scene = liveScene(library, sceneId);
-  if (!scene) return {};
-  const scenes = [{ ...scene, deleted: true, updatedAt }];
+  const scenes = scene && [{ ...scene, deleted: true, updatedAt }];
+  // Between two pages of a pull, a scene can be deleted and still active.
   if (library.settings.activeSceneId !== sceneId) return { scenes };
   const activeSceneId = fallbackScene(library, sceneId)?.id ?? null;
   return { scenes, settings: { ...library.settings, activeSceneId } };
