@@ -55,7 +55,7 @@ export class Claims {
     }
     const [first] = facts;
     if (first && !REPLACEABLE.includes(first.cell) && now.waitingCount < was.waitingCount)
-      return this.undoneUnsent(who, first.cell);
+      return this.undoneUnsent(who, first);
     // Swiping back to where a waiting swipe began takes that one out of the queue, and adds none.
     const ops = new Set(facts.map(({ carrier }) => carrier)).size;
     const tookBack = now.waitingCount - was.waitingCount <= ops - 2;
@@ -145,13 +145,15 @@ export class Claims {
     }
   }
 
-  /** An Undo that shortens the queue claims nothing, and ends the claim of the edit that it undoes. */
-  private undoneUnsent(who: string, cell: string): void {
+  /** An edit that shortens the queue claims nothing, and ends the claims of the op that it undoes. */
+  private undoneUnsent(who: string, { cell, carrier }: Fact): void {
     const slip = this.claims.findLast(
       (claim) => claim.who === who && claim.state === 'waiting' && claim.fact.cell === cell
     );
-    if (slip) slip.state = 'undone';
-    else this.journal.fail('promise 1: a saved edit stays', `${who} took back a sent ${cell}`);
+    for (const claim of this.claims)
+      if (claim.madeAt === slip?.madeAt && claim.fact.carrier === carrier) claim.state = 'undone';
+    if (!slip)
+      this.journal.fail('promise 1: a saved edit stays', `${who} took back a sent ${cell}`);
   }
 
   private unsent(frame: Ruling['frame']): Claim[] {

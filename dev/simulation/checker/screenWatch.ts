@@ -48,7 +48,7 @@ export class ScreenWatch {
       const facts = act();
       if (
         !facts.every((fact) => fact.holds(before.library)) ||
-        child.store.getState().waitingCount > before.waitingCount
+        child.store.getState().waitingCount !== before.waitingCount
       )
         this.saved(facts, before, child.store.getState());
     } finally {

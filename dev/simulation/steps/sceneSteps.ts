@@ -77,7 +77,9 @@ async function moveOne(
   if (oneIn(turn.random, 2)) return;
   await perhapsUndo(turn, () => {
     undo?.();
-    return order()?.includes(id) ? [inOrder(shownOf(turn, order()))] : [];
+    const fact = inOrder(shownOf(turn, order()));
+    // In a scene that has gone meanwhile, no order can show.
+    return [order()?.includes(id) ? fact : { ...fact, holds: () => true }];
   });
 }
 

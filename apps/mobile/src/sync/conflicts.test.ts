@@ -116,10 +116,26 @@ describe.each(['earlier', 'later'])('two phones offline, the %s editor syncing f
     ],
     ['moving a scene', ({ scenes }, home) => scenes.move(home.scene('Home'), 1)],
     ['deleting the active scene', removeScene('Home')],
+    [
+      'moving a card up from its menu',
+      ({ scenes }, home) => {
+        const move = (to) => scenes.moveCard(home.scene('Home'), home.card('Milk'), to);
+        move(0);
+        return () => move(1);
+      },
+    ],
+    [
+      'ticking a scene',
+      (child, home) => {
+        add('Milk', 'Transport')(child, home);
+        return () => child.scenes.removeCard(home.scene('Transport'), home.card('Milk'));
+      },
+    ],
   ])('%s, and undoing it, overrules nobody', async (_, slip) => {
     const { outline, active, told } = await race(
       (child, home) => {
         bedFirst(child, home);
+        add('Milk', 'Transport')(child, home);
         child.scenes.move(home.scene('School'), 0);
         swipe('School')(child, home);
       },
@@ -132,9 +148,19 @@ describe.each(['earlier', 'later'])('two phones offline, the %s editor syncing f
     expect(outline).toEqual([
       'School: Apple juice',
       'Home: Bed, Apple juice, Milk',
-      'Transport: Bus',
+      'Transport: Bus, Milk',
     ]);
     expect(active).toBe('School');
+    expect(told).toEqual([[], []]);
+  });
+
+  test('an undone slip overrules nobody, though a card was added in between', async () => {
+    const { outline, told } = await race(bedFirst, (child, home) => {
+      const undo = child.scenes.removeCard(home.scene('Home'), home.card('Milk'));
+      add('Bus', 'Home')(child, home);
+      undo();
+    });
+    expect(outline[0]).toBe('Home: Bed, Juice, Milk, Bus');
     expect(told).toEqual([[], []]);
   });
 

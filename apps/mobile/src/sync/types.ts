@@ -103,7 +103,7 @@ export interface CardEdits {
 /** Takes a change back: out of the queue if it is unsent, or else by a new edit. */
 export type Undo = () => void;
 
-export interface SceneEdits {
+export interface SceneEdits extends SceneCardEdits {
   /** Returns the new scene's id. */
   create(name: string): string;
   rename(sceneId: string, name: string): void;
@@ -114,9 +114,14 @@ export interface SceneEdits {
   move(sceneId: string, to: number): Undo | null;
   /** Queues one op at most, and takes a waiting switch back if this returns to where it began. */
   activate(sceneId: string | null): void;
+}
+
+export interface SceneCardEdits {
   /** One change. The cards go to the end, in this order. */
   addCards(sceneId: string, cardIds: readonly string[]): void;
   removeCard(sceneId: string, cardId: string): Undo;
+  /** If this phone has just taken the card out, puts it back in its place and returns true. */
+  returnCard(sceneId: string, cardId: string): boolean;
   /** `to` is an index among the scene's cards that are shown. Null if the card stays put. */
   moveCard(sceneId: string, cardId: string, to: number): Undo | null;
 }

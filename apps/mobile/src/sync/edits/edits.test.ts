@@ -66,6 +66,39 @@ test.each([false, true])(
   }
 );
 
+test('Undo of any move that was already sent gives the order from before', async () => {
+  const { home, mum, scenes } = await offline();
+  const before = home.outline;
+  for (const [card, scene] of [
+    ['Juice', 'Home'],
+    ['Milk', 'Transport'],
+    ['Bed', 'School'],
+  ]) {
+    for (const to of [0, 1, 2]) {
+      const undos = [
+        scenes.moveCard(home.scene('Home'), home.card(card), to),
+        scenes.move(home.scene(scene), to),
+      ];
+      await mum.sync();
+      for (const undo of undos) undo?.();
+      await mum.sync();
+      expect([card, to, home.outline]).toEqual([card, to, before]);
+    }
+  }
+});
+
+test('a card returns to its place only soon after it was taken out', async () => {
+  const { home, scenes, onPhone } = await offline();
+  const place = [home.scene('Home'), home.card('Juice')];
+  expect(scenes.returnCard(home.scene('Home'), home.card('Bus'))).toBe(false);
+  scenes.removeCard(...place);
+  expect(scenes.returnCard(...place)).toBe(true);
+  expect(onPhone()[0]).toBe('Home: Juice, Milk, Bed');
+  scenes.removeCard(...place);
+  await home.world.clock.advance(6 * 60_000);
+  expect(scenes.returnCard(...place)).toBe(false);
+});
+
 test('Undo keeps a later change to the same scene', async () => {
   const { home, mum, scenes } = await offline();
   const undo = scenes.removeCard(home.scene('Home'), home.card('Milk'));

@@ -17,10 +17,11 @@ export function moved(
 
 /** Puts an id back behind the nearest of its earlier neighbours that is still there. */
 export function putBack(ids: readonly string[], before: readonly string[], id: string): string[] {
-  const present = new Set(ids);
+  const others = ids.filter((other) => other !== id);
+  const present = new Set(others);
   const neighbour = before
     .slice(0, before.indexOf(id))
     .reverse()
     .find((other) => present.has(other));
-  return inserted(ids, id, neighbour === undefined ? 0 : ids.indexOf(neighbour) + 1);
+  return inserted(ids, id, neighbour === undefined ? 0 : others.indexOf(neighbour) + 1);
 }

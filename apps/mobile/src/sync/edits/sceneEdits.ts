@@ -2,7 +2,6 @@ import {
   cleanText,
   freeSceneName,
   LIMITS,
-  liveCard,
   liveScene,
   liveScenes,
   sceneCards,
@@ -16,6 +15,7 @@ import { existing, queue, queueLatest } from './common';
 import { EditError } from './editError';
 import { additions, newScene } from './newRecords';
 import { moved, putBack } from './ordering';
+import { sceneCardEdits } from './sceneCardEdits';
 import { queueUndoable } from './undoable';
 
 export function sceneEdits(parts: ChildParts): SceneEdits {
@@ -105,58 +105,6 @@ export function sceneEdits(parts: ChildParts): SceneEdits {
       });
     },
 
-    addCards(sceneId, cardIds) {
-      const present = new Set(sceneOf(sceneId).cardIds);
-      const add = [...new Set(cardIds)].filter((id) => !present.has(id));
-      for (const id of add) existing(liveCard(ledger.library, id));
-      if (add.length > 0) queue(parts, additions(sceneId, add));
-    },
-
-    removeCard(sceneId, cardId) {
-      const before = sceneOf(sceneId).cardIds;
-      if (!before.includes(cardId)) return () => undefined;
-      return queueUndoable(
-        parts,
-        { op: 'scene.cards', sceneId, remove: [cardId] },
-        {
-          isUndone: (library) =>
-            Boolean(
-              liveCard(library, cardId) && liveScene(library, sceneId)?.cardIds.includes(cardId)
-            ),
-          reverse() {
-            const { cardIds } = sceneOf(sceneId);
-            existing(liveCard(ledger.library, cardId));
-            if (cardIds.includes(cardId)) return;
-            queue(parts, [
-              {
-                op: 'scene.cards',
-                sceneId,
-                add: [cardId],
-                order: putBack(cardIds, before, cardId),
-              },
-            ]);
-          },
-        }
-      );
-    },
-
-    moveCard(sceneId, cardId, to) {
-      const scene = sceneOf(sceneId);
-      const order = moved(scene.cardIds, sceneCards(ledger.library, scene), cardId, to);
-      if (!order) return null;
-      return queueUndoable(
-        parts,
-        { op: 'scene.cards', sceneId, order },
-        {
-          reverse() {
-            const { cardIds } = sceneOf(sceneId);
-            if (cardIds.includes(cardId))
-              queue(parts, [
-                { op: 'scene.cards', sceneId, order: putBack(cardIds, scene.cardIds, cardId) },
-              ]);
-          },
-        }
-      );
-    },
+    ...sceneCardEdits(parts),
   };
 }
