@@ -6,7 +6,8 @@ import { useChild } from '../../common/hooks/useChild';
 import { useSubmit } from '../../common/hooks/useSubmit';
 
 const SHORTEST_MS = 400;
-const DOUBLE_TAP_MS = 500;
+/** A tap this soon after a take began or ended was not aimed at the button's new meaning. */
+const SETTLE_MS = 700;
 /** Stopping takes a moment, and the clip must end within the limit. */
 const STOP_AT_MS = LIMITS.soundMs - 200;
 
@@ -19,16 +20,19 @@ export interface Recorder {
   readonly failure: string | undefined;
   start(): void;
   stop(): void;
-  /** Starts or stops. A double tap counts once, so that Stop cannot record over the take. */
+  /** Starts or stops. A double or late tap on Stop does not record over the take. */
   toggle(): void;
 }
 
 /** `onTake` gets the scratch path of each take that is long enough. */
-export function useRecorder(onTake: (path: string) => unknown): Recorder {
+export function useRecorder(
+  onTake: (path: string) => unknown,
+  { keepOnLeaving = false }: { keepOnLeaving?: boolean } = {}
+): Recorder {
   const { audio, clock, files, haptics } = useApp().platform;
   const { media } = useChild();
   const take = useRef<{ path: string; recording: Recording } | null>(null);
-  const toggledAt = useRef(-Infinity);
+  const changedAt = useRef(-Infinity);
   const [progress, setProgress] = useState<RecordingProgress | null>(null);
   const [tooShort, setTooShort] = useState(false);
 
@@ -41,6 +45,7 @@ export function useRecorder(onTake: (path: string) => unknown): Recorder {
 
   function start(): void {
     if (take.current || finish.busy) return;
+    changedAt.current = clock.elapsed();
     haptics.play('tick');
     setTooShort(false);
     setProgress({ ms: 0, level: 0 });
@@ -52,14 +57,15 @@ export function useRecorder(onTake: (path: string) => unknown): Recorder {
   }
 
   function stop(): void {
-    if (take.current) finish.submit(take.current.path, take.current.recording);
+    if (!take.current) return;
+    changedAt.current = clock.elapsed();
+    finish.submit(take.current.path, take.current.recording);
     take.current = null;
     setProgress(null);
   }
 
   function toggle(): void {
-    if (clock.elapsed() - toggledAt.current < DOUBLE_TAP_MS) return;
-    toggledAt.current = clock.elapsed();
+    if (clock.elapsed() - changedAt.current < SETTLE_MS) return;
     if (take.current) stop();
     else start();
   }
@@ -68,7 +74,11 @@ export function useRecorder(onTake: (path: string) => unknown): Recorder {
   const mustStop = !useForeground() || (progress?.ms ?? 0) >= STOP_AT_MS;
   const stopNow = useEffectEvent(stop);
   useEffect(() => (mustStop ? stopNow() : undefined), [mustStop]);
-  useEffect(() => () => stopNow(), []);
+  const leave = useEffectEvent(() => {
+    if (keepOnLeaving) stop();
+    else take.current?.recording.stop().catch(() => undefined);
+  });
+  useEffect(() => () => leave(), []);
 
   return {
     progress,

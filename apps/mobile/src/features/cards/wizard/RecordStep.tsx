@@ -12,7 +12,10 @@ export function RecordStep({ draft }: { draft: Draft }): ReactNode {
   const child = useChild();
   const goTo = useGoToStep();
   const take = useMediaPath(draft.sound);
-  const recorder = useRecorder((path) => child.draft.attach('sound', path));
+  // A take that Back cuts short is better than none, but must not replace a whole one.
+  const recorder = useRecorder((path) => child.draft.attach('sound', path), {
+    keepOnLeaving: !take,
+  });
   const next = (
     <Button
       variant={take ? 'primary' : 'outline'}

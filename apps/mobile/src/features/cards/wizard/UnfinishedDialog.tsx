@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Dialog, Stack } from '../../../components/ui';
+import { Banner, Button, Dialog, Stack, Text } from '../../../components/ui';
 import type { Draft } from '../../../sync/types';
 import { Picture } from '../../common/components/CardPicture';
 import { useChild, useMediaPath } from '../../common/hooks/useChild';
@@ -17,21 +17,20 @@ interface UnfinishedDialogProps {
 export function UnfinishedDialog({ draft, sceneIds, onClose }: UnfinishedDialogProps): ReactNode {
   const { t } = useTranslation();
   const child = useChild();
-  const { submit, failure } = useSubmit(
-    (afresh: boolean) =>
-      afresh
-        ? child.draft.begin(sceneIds)
-        : child.draft.update({ sceneIds: [...draft.sceneIds, ...sceneIds] }),
-    onClose
-  );
+  const { submit, failure } = useSubmit(() => child.draft.begin(sceneIds), onClose);
   return (
     <Dialog title={t('wizard.unfinished')} onClose={onClose}>
       <Stack centred>
         <Picture path={useMediaPath(draft.image) ?? draft.photo} width={140} />
+        {draft.label !== '' && (
+          <Text variant="strong" centred>
+            {draft.label}
+          </Text>
+        )}
       </Stack>
       {failure && <Banner tone="danger" text={failure} />}
-      <Button title={t('wizard.resume')} onPress={() => submit(false)} />
-      <Button variant="plainDanger" title={t('wizard.startAfresh')} onPress={() => submit(true)} />
+      <Button title={t('wizard.resume')} onPress={onClose} />
+      <Button variant="plainDanger" title={t('wizard.startAfresh')} onPress={submit} />
     </Dialog>
   );
 }
