@@ -12,6 +12,7 @@ interface ConfirmFormProps {
   confirmTitle: string;
   cancelTitle?: string;
   variant?: 'primary' | 'danger';
+  disabled?: boolean;
   onConfirm: () => unknown;
   onClose: () => void;
 }
@@ -23,6 +24,7 @@ export function ConfirmForm({
   confirmTitle,
   cancelTitle,
   variant = 'danger',
+  disabled,
   onConfirm,
   onClose,
 }: ConfirmFormProps): ReactNode {
@@ -41,7 +43,14 @@ export function ConfirmForm({
           disabled={busy}
           onPress={onClose}
         />
-        <Button grow variant={variant} title={confirmTitle} busy={busy} onPress={submit} />
+        <Button
+          grow
+          variant={variant}
+          title={confirmTitle}
+          disabled={disabled}
+          busy={busy}
+          onPress={submit}
+        />
       </Stack>
     </>
   );

@@ -77,6 +77,7 @@ function Source({ source }: { source: Child }): ReactNode {
             variant="primary"
             text={t('restore.confirmText', names)}
             warnings={warnings}
+            disabled={restored === 0}
             confirmTitle={t('restore.confirm')}
             onConfirm={restore}
             onClose={close}
