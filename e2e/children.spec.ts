@@ -32,7 +32,7 @@ test("a lost device's library is restored to a new one, only when asked", async 
   await expect(phone.text('No cards yet — create the first one')).toBeVisible();
   await phone.tap('Back', 'Restore cards');
   await expect(phone.text(/first delete this device's empty scenes/)).toBeVisible();
-  await phone.tap('Back', 'Scenes', 'Options for Park', 'Delete', 'Delete', 'Close');
+  await phone.tap('Back', 'Scenes', 'Options for Park', 'Delete', 'Delete');
   await phone.tap('Back', 'Restore cards', /^Restore from Sam/);
   await expect(phone.text("Copy the library of 'Sam' to 'New tablet'?")).toBeVisible();
   expect((await bench.shown('New tablet')).labels).toEqual([]);

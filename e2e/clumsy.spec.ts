@@ -86,25 +86,40 @@ test('a tap on Undo that comes just too late does not reach the button underneat
   phone,
   sam,
 }) => {
-  await phone.tap('Scenes', /^Transport/, 'Options for Water', 'Remove from scene');
-  await phone.role('button', 'Undo').evaluate(async (button) => {
-    const { x, y, width, height } = button.getBoundingClientRect();
-    while (button.isConnected && !button.closest('[aria-hidden=true]'))
-      await new Promise((resolve) => setTimeout(resolve, 20));
-    document.elementFromPoint(x + width / 2, y + height / 2).click();
-  });
-  await expect(phone.id('sortable-row')).toHaveText(['Water', 'Bus']);
+  await phone.tap('Scenes', /^Transport/);
+  const show = phone.role('button', "Show on the child's device");
+  const lateTap = await show.evaluateHandle((button) => ({
+    done: new Promise((resolve) => {
+      const { right, y, height } = button.getBoundingClientRect();
+      let undo;
+      new MutationObserver((_, observer) => {
+        undo ??= [...document.querySelectorAll('button')].find(
+          ({ textContent }) => textContent === 'Undo'
+        );
+        if (!undo || (undo.isConnected && !undo.closest('[aria-hidden=true]'))) return;
+        observer.disconnect();
+        resolve(document.elementFromPoint(right - 10, y + height / 2).click());
+      }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    }),
+  }));
+  await phone.tap('Options for Water', 'Remove from scene');
+  await lateTap.evaluate(({ done }) => done);
+  await expect(phone.role('button', 'Undo')).toBeHidden();
+  await expect(show).toBeVisible();
+  await expect(phone.id('sortable-row')).toHaveText(['Bus']);
   await sam.shows({ scene: 'Home' });
 });
 
-test("a stray tap on a card's scene can be undone after leaving the card", async ({
+test("a stray tap on a card's scene is reported, and can be put right after leaving the card", async ({
   phone,
   sam,
 }) => {
   await openCard(phone, 'Milk');
   await phone.role('checkbox', 'Home').click();
+  await expect(phone.text("Removed 'Milk' from 'Home'")).toBeVisible();
   await sam.shows({ labels: ['Water', 'Bed'] });
-  await phone.tap('Back', 'Undo');
+  await phone.tap('Back', 'Milk');
+  await phone.role('checkbox', 'Home').click();
   await sam.shows({ labels: ['Water', 'Milk', 'Bed'] });
 });
 

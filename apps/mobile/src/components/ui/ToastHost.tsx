@@ -15,8 +15,8 @@ const GOOD_NEWS_MS = 3000;
 /** For a problem to be read, or an action to be reached. */
 const LONGER_MS = 8000;
 
-/** A thumb that was on its way to an action still reaches it, and not whatever lay underneath. */
-const LATE_TAP_MS = 800;
+/** A toast stays in the way unseen, so that a late tap on its action hits nothing underneath. */
+const LATE_TAP_MS = 600;
 
 function finish(toast: Toast): void {
   withdrawToast(keyOf(toast));
@@ -40,6 +40,7 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
   }, [toast, waits, faded]);
 
   const act = (): void => {
+    if (faded) return;
     finish(toast);
     action?.onPress();
   };
