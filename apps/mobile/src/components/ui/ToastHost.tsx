@@ -40,7 +40,6 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
   }, [toast, waits, faded]);
 
   const act = (): void => {
-    if (faded) return;
     finish(toast);
     action?.onPress();
   };
@@ -95,6 +94,6 @@ const useStyles = themedStyles(({ shadows }) => ({
     boxShadow: shadows.raised,
   },
   // iOS gives no touches to a view that is fainter than this.
-  faded: { opacity: 0.02 },
+  faded: { opacity: 0.02, pointerEvents: 'box-only' },
   text: { flexGrow: 1, flexBasis: 110 },
 }));

@@ -45,7 +45,6 @@ export function useRecorder(
 
   function start(): void {
     if (take.current || finish.busy) return;
-    changedAt.current = clock.elapsed();
     haptics.play('tick');
     setTooShort(false);
     setProgress({ ms: 0, level: 0 });
@@ -58,7 +57,6 @@ export function useRecorder(
 
   function stop(): void {
     if (!take.current) return;
-    changedAt.current = clock.elapsed();
     finish.submit(take.current.path, take.current.recording);
     take.current = null;
     setProgress(null);
@@ -66,13 +64,17 @@ export function useRecorder(
 
   function toggle(): void {
     if (clock.elapsed() - changedAt.current < SETTLE_MS) return;
+    changedAt.current = clock.elapsed();
     if (take.current) stop();
     else start();
   }
 
   // The recorder has no limit of its own, and does not notice a call or a switch of apps.
   const mustStop = !useForeground() || (progress?.ms ?? 0) >= STOP_AT_MS;
-  const stopNow = useEffectEvent(stop);
+  const stopNow = useEffectEvent(() => {
+    if (take.current) changedAt.current = clock.elapsed();
+    stop();
+  });
   useEffect(() => (mustStop ? stopNow() : undefined), [mustStop]);
   const leave = useEffectEvent(() => {
     if (keepOnLeaving) stop();
