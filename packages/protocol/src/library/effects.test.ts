@@ -1,5 +1,5 @@
 import { applyEdits } from './apply';
-import { liveScenes, shownCards } from './queries';
+import { isEmptyLibrary, liveScenes, shownCards } from './queries';
 import { EMPTY_LIBRARY } from './records';
 
 const card = (id, fields = {}, changed = []) => ({
@@ -100,4 +100,9 @@ test('a delete still picks the next scene when a half-done pull has brought only
   const remove = { op: 'scene.delete', sceneId: 'Home' };
   const halfPulled = { ...start, scenes: apply(start, remove).scenes };
   expect(apply(halfPulled, remove).settings.activeSceneId).toBe('Park');
+});
+
+test('a library is not empty once a half-done pull has brought a scene', () => {
+  expect(isEmptyLibrary(EMPTY_LIBRARY)).toBe(true);
+  expect(isEmptyLibrary({ ...EMPTY_LIBRARY, scenes: start.scenes })).toBe(false);
 });

@@ -70,5 +70,6 @@ export function hasCards(library: Cards): boolean {
 }
 
 export function isEmptyLibrary(library: Library): boolean {
-  return liveScenes(library).length === 0 && !hasCards(library);
+  // A half-done pull can bring a scene before its place in the order.
+  return [...library.scenes.values()].every(({ deleted }) => deleted) && !hasCards(library);
 }
