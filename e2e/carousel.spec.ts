@@ -199,3 +199,38 @@ test("the warning of a blank screen follows the child's device, not what waits t
   await sam.comeBack();
   await expect(phone.text(/sees nothing/)).toBeHidden();
 });
+
+test('a swipe counts though its last moves come unevenly, and a flick back cancels one', async ({
+  page,
+  phone,
+  sam,
+}) => {
+  await sam.leave();
+  const browser = await page.context().newCDPSession(page);
+  const box = await phone.id('scene-carousel').boundingBox();
+  async function drag(moves) {
+    let [x, timestamp] = [box.x + 305, Date.now() / 1000];
+    const send = (type) =>
+      browser.send('Input.dispatchMouseEvent', {
+        type,
+        x,
+        y: box.y + 90,
+        button: 'left',
+        clickCount: 1,
+        timestamp,
+      });
+    await send('mousePressed');
+    for (const [points, ms] of moves) {
+      x += points;
+      timestamp += ms / 1000;
+      await send('mouseMoved');
+    }
+    await send('mouseReleased');
+  }
+
+  await drag([...Array(20).fill([-11, 16]), [10, 60], [10, 8], [10, 8], [10, 8]]);
+  await expectCentred(phone, 'Home');
+  await expect(phone.text('0 changes waiting')).toBeVisible();
+  await drag([...Array(17).fill([-11, 16]), [-11, 60], [-11, 5], [-11, 30]]);
+  await expect(tile(phone, 'Transport')).toContainText('will apply when connected');
+});

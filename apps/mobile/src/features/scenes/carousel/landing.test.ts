@@ -11,5 +11,13 @@ test.each([
   ['a pull past the first tile', 0, -300, -900, null],
   ['a pull past the last tile', 4, 300, 900, null],
 ])('%s', (_, from, distance, velocity, tile) => {
-  expect(landingTile({ from, distance, velocity, tileStep: 300, tileCount: 5 })).toBe(tile);
+  const lastMove = Math.sign(velocity);
+  expect(landingTile({ from, distance, velocity, lastMove, tileStep: 300, tileCount: 5 })).toBe(
+    tile
+  );
+});
+
+test('a velocity that points against the finger is ignored', () => {
+  const release = { from: 0, distance: 209, velocity: -1200, lastMove: 11 };
+  expect(landingTile({ ...release, tileStep: 300, tileCount: 5 })).toBe(1);
 });

@@ -9,6 +9,8 @@ interface Release {
   readonly from: number;
   readonly distance: number;
   readonly velocity: number;
+  /** The finger's last movement. */
+  readonly lastMove: number;
   readonly tileStep: number;
   readonly tileCount: number;
 }
@@ -18,14 +20,17 @@ export function landingTile({
   from,
   distance,
   velocity,
+  lastMove,
   tileStep,
   tileCount,
 }: Release): number | null {
   'worklet';
   if (Math.abs(distance) < LEAST_DRAG) return null;
+  // The velocity comes from a fitted curve, which after a stall can point the wrong way.
+  const speed = velocity * lastMove > 0 ? velocity : 0;
   const thrown = Math.max(
     -THROW.mostTiles,
-    Math.min(THROW.mostTiles, (velocity * THROW.seconds) / tileStep)
+    Math.min(THROW.mostTiles, (speed * THROW.seconds) / tileStep)
   );
   const tile = Math.max(
     0,

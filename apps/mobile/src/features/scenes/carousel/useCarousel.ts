@@ -49,6 +49,7 @@ export function useCarousel({ ids: liveIds, restId, step, onRelease }: CarouselO
   const [nearest, setNearest] = useState(rest);
   const position = useSharedValue(rest);
   const from = useSharedValue(rest);
+  const lastMove = useSharedValue(0);
   const touching = useSharedValue(false);
   const dragged = useSharedValue(false);
 
@@ -88,7 +89,8 @@ export function useCarousel({ ids: liveIds, restId, step, onRelease }: CarouselO
         from.set(position.get());
         dragged.set(true);
       })
-      .onUpdate(({ translationX }) => {
+      .onChange(({ translationX, changeX }) => {
+        if (changeX !== 0) lastMove.set(changeX);
         const wanted = from.get() - translationX / step;
         const within = Math.max(0, Math.min(tileCount - 1, wanted));
         position.set(within + (wanted - within) * STRETCH);
@@ -99,6 +101,7 @@ export function useCarousel({ ids: liveIds, restId, step, onRelease }: CarouselO
           from: from.get(),
           distance: translationX * forward,
           velocity: velocityX * forward,
+          lastMove: lastMove.get() * forward,
           tileStep: Math.abs(step),
           tileCount,
         };
@@ -107,7 +110,7 @@ export function useCarousel({ ids: liveIds, restId, step, onRelease }: CarouselO
         touching.set(false);
         scheduleOnRN(letGo, tile);
       });
-  }, [ids, step, onRelease, position, from, touching, dragged]);
+  }, [ids, step, onRelease, position, from, lastMove, touching, dragged]);
 
   return { ids, position, nearest, pan, dragged };
 }
