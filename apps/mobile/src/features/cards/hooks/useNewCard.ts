@@ -4,7 +4,7 @@ import type { Action } from '../../../components/ui';
 import { useAttempt } from '../../common/hooks/useAttempt';
 import { useChild } from '../../common/hooks/useChild';
 
-/** Opens the wizard, with a scene ticked if one is given.  */
+/** Opens the wizard, with a scene ticked if one is given. */
 export function useNewCard(sceneId?: string): Action {
   const { t } = useTranslation();
   const navigation = useNavigation();
