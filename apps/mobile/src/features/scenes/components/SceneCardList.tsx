@@ -11,10 +11,11 @@ import {
   type SortableRowProps,
 } from '../../../components/ui';
 import { CardPicture } from '../../common/components/CardPicture';
-import { useAttempt, useOfferUndo } from '../../common/hooks/useAttempt';
+import { useAttempt } from '../../common/hooks/useAttempt';
 import { useCard, useChild } from '../../common/hooks/useChild';
 import { useSceneCards } from '../hooks/useSceneCards';
 import { useTakeOut } from '../hooks/useTakeOut';
+import { useUndoableDrop } from '../hooks/useUndoableDrop';
 
 function CardRow({ id, sorting }: SortableRowProps): ReactNode {
   const navigation = useNavigation();
@@ -34,30 +35,19 @@ function CardRow({ id, sorting }: SortableRowProps): ReactNode {
 /** A scene's cards, to be moved or taken out. */
 export function SceneCardList({ scene, empty }: { scene: Scene; empty: ReactElement }): ReactNode {
   const { t } = useTranslation();
-  const { scenes, store } = useChild();
+  const { scenes } = useChild();
   const attempt = useAttempt();
-  const offerUndo = useOfferUndo();
   const takeOut = useTakeOut();
   const cardIds = useSceneCards(scene.id, (cards) => cards.map(({ id }) => id));
   const move = useCallback(
-    (id: string, to: number) => attempt(() => scenes.moveCard(scene.id, id, to)),
-    [attempt, scenes, scene.id]
+    (id: string, to: number) => scenes.moveCard(scene.id, id, to),
+    [scenes, scene.id]
   );
-
-  // A thumb that means to scroll can catch a handle.
-  const drop = useCallback(
-    (id: string, to: number) =>
-      attempt(() => {
-        const name = store.getState().library.cards.get(id)?.label;
-        const undo = scenes.moveCard(scene.id, id, to);
-        if (undo) offerUndo(t('editor.moved', { name }), undo);
-      }),
-    [t, attempt, offerUndo, store, scenes, scene.id]
-  );
+  const drop = useUndoableDrop(move);
 
   const [managedId, setManagedId] = useState('');
   const managed = useCard(managedId);
-  const moves = useMoveItems(cardIds, managedId, move);
+  const moves = useMoveItems(cardIds, managedId, (id, to) => attempt(() => move(id, to)));
   const close = (): void => setManagedId('');
 
   function remove(): void {
